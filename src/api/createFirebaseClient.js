@@ -1,0 +1,14 @@
+import { initializeApp } from 'firebase/app';
+import { initializeAuth } from 'firebase/auth';
+import { getFirestore } from 'firebase/firestore';
+import { getFunctions } from 'firebase/functions';
+import { FUNCTIONS_REGION } from '@rebond/functions/domain/deployment';
+
+export function createFirebaseClient({ options, authPersistence }) {
+  const app = initializeApp(options);
+  return {
+    auth: initializeAuth(app, { persistence: authPersistence }),
+    firestore: getFirestore(app),
+    functions: getFunctions(app, FUNCTIONS_REGION),
+  };
+}
