@@ -1,0 +1,10 @@
+import { AppError } from '../../api/AppError';
+
+/** Runs `operation` and converts its failure to an `AppError` with the given `reason`. */
+export async function withErrorReason(reason, operation) {
+  try {
+    return await operation();
+  } catch (cause) {
+    throw new AppError(reason, `${reason}: ${cause?.message}`, { cause });
+  }
+}
