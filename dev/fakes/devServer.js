@@ -1,0 +1,25 @@
+import { HOST, PORTS } from '../emulatorSettings.mjs';
+
+export const DEV_SERVER_URL = `http://${HOST}:${PORTS.devServer}`;
+
+/** The URL of `fileName` in dev/media. */
+export function getDemoMediaUrl(fileName) {
+  return `${DEV_SERVER_URL}/media/device/demo-${fileName}`;
+}
+
+export async function fetchOrThrow(url, options) {
+  const response = await fetch(url, options);
+  if (!response.ok) {
+    throw new Error(`Request failed: url=${url}, status=${response.status}`);
+  }
+  return response;
+}
+
+export async function postToDevServer(path, body) {
+  const response = await fetchOrThrow(`${DEV_SERVER_URL}${path}`, {
+    method: 'POST',
+    headers: { 'Content-Type': 'application/json' },
+    body: JSON.stringify(body),
+  });
+  return response.json();
+}
