@@ -1,4 +1,5 @@
 export { avatarColors } from './colors';
-export { GUTTER, MIN_TOUCH_SIZE, radii, spacing } from './metrics';
+export { courtPalettes } from './illustrationColors';
+export { GUTTER, MAX_FONT_SCALE, MIN_TOUCH_SIZE, radii, spacing } from './metrics';
 export { createStyles, ThemeProvider, useTheme } from './ThemeProvider';
 export { fontAssets, fontFamilies, textVariants } from './typography';

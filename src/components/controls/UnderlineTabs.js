@@ -1,0 +1,62 @@
+import { ScrollView, View } from 'react-native';
+import { createStyles, spacing } from '../../theme';
+import { useFullWidthStyle } from '../layout/gutter';
+import { Text } from '../layout/Text';
+import { Touchable } from './Touchable';
+
+export function UnderlineTabs({ options, value, onChange }) {
+  const styles = useStyles();
+  const fullWidthStyle = useFullWidthStyle();
+  return (
+    <View role="tablist" style={[styles.bar, fullWidthStyle]}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        {options.map((option) => {
+          const isSelected = option.value === value;
+          return (
+            <Touchable
+              key={String(option.value)}
+              role="tab"
+              label={option.label}
+              aria-selected={isSelected}
+              onPress={() => onChange(option.value)}
+              style={styles.tab}
+            >
+              <Text
+                variant="bodyStrong"
+                color={isSelected ? 'text' : 'textSecondary'}
+                numberOfLines={1}
+              >
+                {option.label}
+              </Text>
+              {isSelected && <View style={styles.indicator} />}
+            </Touchable>
+          );
+        })}
+      </ScrollView>
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  bar: { borderBottomWidth: 1, borderBottomColor: colors.border },
+  content: { flexGrow: 1 },
+  tab: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.lg,
+  },
+  indicator: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    left: 0,
+    height: 3,
+    backgroundColor: colors.accent,
+  },
+}));

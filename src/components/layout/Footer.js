@@ -1,0 +1,23 @@
+import { View } from 'react-native';
+import { createStyles, GUTTER, spacing } from '../../theme';
+
+/** The action bar at the bottom of a screen or a sheet. */
+export function Footer({ bottomInset, style, children }) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.footer, { paddingBottom: bottomInset + spacing.md }, style]}>
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  footer: {
+    gap: spacing.sm,
+    paddingTop: spacing.md,
+    paddingHorizontal: GUTTER,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.background,
+  },
+}));

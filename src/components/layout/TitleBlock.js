@@ -1,0 +1,20 @@
+import { StyleSheet, View } from 'react-native';
+import { Text } from './Text';
+
+/** The title and subtitle that fill the middle of a row. */
+export function TitleBlock({ title, subtitle, color, numberOfLines }) {
+  return (
+    <View style={styles.block}>
+      <Text variant="bodyStrong" color={color} numberOfLines={numberOfLines}>
+        {title}
+      </Text>
+      {Boolean(subtitle) && (
+        <Text variant="bodySmall" color="textSecondary">
+          {subtitle}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ block: { flex: 1 } });

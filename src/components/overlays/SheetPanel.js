@@ -1,0 +1,158 @@
+import BottomSheet, { BottomSheetFooter, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useContext, useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStyles, GUTTER, radii, spacing } from '../../theme';
+import { IconButton } from '../controls/IconButton';
+import { Footer } from '../layout/Footer';
+import { HasGutterContext } from '../layout/gutter';
+import { Row } from '../layout/Row';
+import { Text } from '../layout/Text';
+import { SheetContext } from './overlayContexts';
+import { SHEET_CLOSE_MS } from './useSheetLayers';
+
+const TALL_SNAP_POINTS = ['100%'];
+const OPEN_ANIMATION = { duration: 250 };
+
+export function SheetPanel({ isClosing }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { onClose, footer, isTall, children } = useContext(SheetContext);
+  const sheetRef = useRef(null);
+  const [isDraggedDown, setIsDraggedDown] = useState(false);
+
+  useEffect(() => {
+    if (isClosing) {
+      sheetRef.current?.close({ duration: SHEET_CLOSE_MS });
+    } else if (isDraggedDown) {
+      // The caller kept isVisible true, for example to ask for a confirmation.
+      sheetRef.current?.snapToIndex(0);
+      setIsDraggedDown(false);
+    }
+  }, [isClosing, isDraggedDown]);
+
+  function handlePanelClose() {
+    if (!isClosing) {
+      setIsDraggedDown(true);
+      onClose();
+    }
+  }
+
+  return (
+    <BottomSheet
+      ref={sheetRef}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
+      enableDynamicSizing={!isTall}
+      enablePanDownToClose
+      topInset={insets.top + spacing.xxl}
+      animationConfigs={OPEN_ANIMATION}
+      keyboardBlurBehavior="restore"
+      backgroundComponent={SheetBackground}
+      backdropComponent={SheetBackdrop}
+      handleComponent={SheetHeader}
+      footerComponent={footer ? SheetFooter : undefined}
+      onClose={handlePanelClose}
+    >
+      <BottomSheetScrollView
+        enableFooterMarginAdjustment={Boolean(footer)}
+        keyboardShouldPersistTaps="handled"
+      >
+        <View style={[styles.content, !footer && { marginBottom: insets.bottom }]}>
+          <HasGutterContext value>{children}</HasGutterContext>
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheet>
+  );
+}
+
+function SheetBackground({ style }) {
+  const styles = useStyles();
+  return <View style={[style, styles.background]} />;
+}
+
+function SheetBackdrop({ animatedIndex }) {
+  const styles = useStyles();
+  const { onClose } = useContext(SheetContext);
+  const fade = useAnimatedStyle(() => ({ opacity: animatedIndex.get() + 1 }));
+  return (
+    <Animated.View aria-hidden style={[StyleSheet.absoluteFill, fade]}>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => onClose()}
+        style={styles.backdrop}
+      />
+    </Animated.View>
+  );
+}
+
+function SheetHeader() {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { title, subtitle, onClose } = useContext(SheetContext);
+  return (
+    <View style={styles.header}>
+      <View style={styles.handle} />
+      <Row>
+        <View style={styles.titles}>
+          {Boolean(title) && (
+            <Text role="heading" variant="heading" numberOfLines={2}>
+              {title}
+            </Text>
+          )}
+          {Boolean(subtitle) && (
+            <Text variant="bodySmall" color="textSecondary">
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        <IconButton icon="close" label={t('ui.close')} onPress={onClose} />
+      </Row>
+    </View>
+  );
+}
+
+function SheetFooter({ animatedFooterPosition }) {
+  const insets = useSafeAreaInsets();
+  const { footer } = useContext(SheetContext);
+  return (
+    <BottomSheetFooter animatedFooterPosition={animatedFooterPosition}>
+      <Footer bottomInset={insets.bottom}>{footer}</Footer>
+    </BottomSheetFooter>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  backdrop: { flex: 1, backgroundColor: colors.backdrop },
+  // The negative margin keeps the side borders off screen, so only the top edge is outlined.
+  background: {
+    marginHorizontal: -1,
+    marginBottom: -1,
+    borderTopLeftRadius: radii.xl,
+    borderTopRightRadius: radii.xl,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.background,
+    pointerEvents: 'none',
+  },
+  header: { gap: spacing.xs, paddingHorizontal: GUTTER, paddingVertical: spacing.sm },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    borderRadius: radii.pill,
+    backgroundColor: colors.border,
+  },
+  titles: { flex: 1 },
+  content: {
+    gap: spacing.md,
+    paddingHorizontal: GUTTER,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.lg,
+  },
+}));

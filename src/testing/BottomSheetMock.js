@@ -1,0 +1,9 @@
+export function BottomSheetMock({ handleComponent: Handle, footerComponent: Footer, children }) {
+  return (
+    <>
+      {Handle && <Handle />}
+      {children}
+      {Footer && <Footer />}
+    </>
+  );
+}
