@@ -6,6 +6,7 @@ import { createFakeLocation } from './createFakeLocation';
 import { createFakeMediaFiles } from './createFakeMediaFiles';
 import { createRecordingFakes } from './createRecordingFakes';
 import { createTabStorage } from './createTabStorage';
+import { MapView } from './map/MapView';
 import { DateTimePicker } from './views/DateTimePicker';
 import { Skeleton } from './views/Skeleton';
 import { VideoPlayer } from './views/VideoPlayer';
@@ -29,7 +30,7 @@ export function createBrowserServices(controls) {
       localNotifications: createFakeLocalNotifications({ controls, storage: sessionStorage }),
       // The page has no splash screen.
       splashScreen: { hide() {} },
-      views: { DateTimePicker, Skeleton, VideoPlayer },
+      views: { DateTimePicker, MapView, Skeleton, VideoPlayer },
     },
   };
 }

@@ -17,8 +17,11 @@ export function createFakeLocalNotifications({ controls, storage }) {
   const getScheduledIds = () => store.getState().scheduled.map((entry) => entry.message.id);
   const getScheduledExcept = (id) =>
     store.getState().scheduled.filter((entry) => entry.message.id !== id);
+  const getDisplayedExcept = (id) =>
+    store.getState().displayed.filter((message) => message.id !== id);
 
   async function display(message) {
+    store.update({ scheduled: getScheduledExcept(message.id) });
     if (!controls.isPermissionGranted('notifications') || findDisplayed(message.id)) {
       return;
     }
@@ -28,14 +31,13 @@ export function createFakeLocalNotifications({ controls, storage }) {
   }
 
   async function cancel(id) {
-    store.update({ scheduled: getScheduledExcept(id) });
+    store.update({ scheduled: getScheduledExcept(id), displayed: getDisplayedExcept(id) });
     controls.recordEvent('notificationCancelled', { id });
   }
 
   function displayDueMessages() {
     for (const { message, time } of store.getState().scheduled) {
       if (time <= Date.now()) {
-        store.update({ scheduled: getScheduledExcept(message.id) });
         display(message);
       }
     }
@@ -48,7 +50,13 @@ export function createFakeLocalNotifications({ controls, storage }) {
     hasPermission,
     display,
     async schedule(message, time) {
-      store.update({ scheduled: [...getScheduledExcept(message.id), { message, time }] });
+      if (time <= Date.now()) {
+        return;
+      }
+      store.update({
+        scheduled: [...getScheduledExcept(message.id), { message, time }],
+        displayed: getDisplayedExcept(message.id),
+      });
       controls.recordEvent('notificationScheduled', { ...message, time });
     },
     getScheduledIds: async () => getScheduledIds(),

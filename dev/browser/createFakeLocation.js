@@ -1,4 +1,4 @@
-import { AppError } from '../../src/api/AppError';
+import { AppError } from '@rebond/functions/domain/AppError';
 
 export function createFakeLocation(controls) {
   return {

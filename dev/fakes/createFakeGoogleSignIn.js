@@ -1,4 +1,4 @@
-import { AppError } from '../../src/api/AppError';
+import { AppError } from '@rebond/functions/domain/AppError';
 import { createStore } from '../controls/createStore';
 
 /** The Auth emulator accepts a JSON object of claims in place of a signed token. */

@@ -1,5 +1,5 @@
 import { createElement } from 'react';
-import { AppError } from '../../src/api/AppError';
+import { AppError } from '@rebond/functions/domain/AppError';
 import { getDemoMediaUrl } from './devServer';
 
 const isStreamUnavailable = (state) => state.isOffline || state.isLiveVideoDropped;

@@ -1,4 +1,4 @@
-import { AppError } from '../../src/api/AppError';
+import { AppError } from '@rebond/functions/domain/AppError';
 import { DEV_SERVER_URL, fetchOrThrow } from './devServer';
 
 const CONTENT_TYPES = { photo: 'image/jpeg', video: 'video/mp4' };

@@ -1,4 +1,4 @@
-import { AppError } from '../../src/api/AppError';
+import { AppError } from '@rebond/functions/domain/AppError';
 import { postToDevServer } from './devServer';
 
 const TOKEN_STORAGE_KEY = 'rebond.devPushToken';
