@@ -9,14 +9,13 @@
   overflow: auto;
   background: #101216;
   color: #f2f3f5;
-  font:
-    14px system-ui,
-    sans-serif;
+  font: 14px var(--system-font);
 }
 
 .phone {
   position: relative;
   align-self: flex-start;
+  transform-origin: top;
   padding: 10px;
   border-radius: 58px;
   background: #33363d;
@@ -58,7 +57,7 @@
 
 .preview aside {
   width: 580px;
-  max-height: 864px;
+  max-height: min(864px, 100vh - 32px);
   overflow-y: auto;
   scrollbar-width: thin;
   color-scheme: dark;

@@ -1,10 +1,13 @@
 import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { MultipleChoiceGroup, SingleChoiceGroup } from '../controls/ControlGroups';
 import { ControlPanel } from '../controls/ControlPanel';
 import { EventLog } from './EventLog';
 import './PreviewPage.css';
 
 const INITIAL_URL = window.location.href;
+const FRAME_HEIGHT = 864;
+const PAGE_PADDING = 16;
 
 function DeviceControls({ controls }) {
   return (
@@ -47,6 +50,8 @@ function DeviceControls({ controls }) {
 /** The app runs in an iframe, which confines its modals and window dimensions to the phone. */
 export function PreviewPage() {
   const [controls, setControls] = useState(null);
+  const { height } = useWindowDimensions();
+  const scale = Math.min(1, (height - 2 * PAGE_PADDING) / FRAME_HEIGHT);
 
   function connectToFrame({ currentTarget: { contentWindow } }) {
     setControls(contentWindow.devControls);
@@ -58,7 +63,7 @@ export function PreviewPage() {
 
   return (
     <main className="preview">
-      <div className="phone">
+      <div className="phone" style={{ scale, marginBottom: (scale - 1) * FRAME_HEIGHT }}>
         <iframe title="Rebond" src={INITIAL_URL} onLoad={connectToFrame} />
       </div>
       <aside aria-label="Control panel">

@@ -1,5 +1,4 @@
 import { TextInput } from 'react-native';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from '../../src/App';
 import { CONTROLS_STORAGE_KEY, createControls } from '../controls/createControls';
 import { AccountPicker } from '../fakes/AccountPicker';
@@ -25,11 +24,11 @@ function createPhoneScreen({ isFramed }) {
 
   return function PhoneScreen() {
     return (
-      <SafeAreaProvider>
+      <>
         <App services={services} />
         <AccountPicker pickerStore={googleSignIn.pickerStore} />
         {isFramed && <NotificationBanner localNotifications={localNotifications} />}
-      </SafeAreaProvider>
+      </>
     );
   };
 }

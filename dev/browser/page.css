@@ -1,3 +1,7 @@
+:root {
+  --system-font: -apple-system, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif;
+}
+
 * {
   scrollbar-width: none;
 }
@@ -38,9 +42,7 @@ div[aria-hidden='true'][style*='display: none'] {
   background: #2b2e36;
   box-shadow: 0 8px 28px rgb(0 0 0 / 40%);
   color: #f2f3f5;
-  font:
-    15px system-ui,
-    sans-serif;
+  font: 15px var(--system-font);
   text-align: left;
   cursor: pointer;
   animation: slide-in 250ms ease-out;
@@ -55,9 +57,7 @@ div[aria-hidden='true'][style*='display: none'] {
   border: 0;
   border-radius: 12px;
   background: #2b2e36;
-  font:
-    22px system-ui,
-    sans-serif;
+  font: 22px var(--system-font);
   color-scheme: dark;
 }
 

@@ -11,9 +11,7 @@
   border-radius: inherit;
   background: var(--water);
   color: var(--label);
-  font:
-    500 9px system-ui,
-    sans-serif;
+  font: 500 9px var(--system-font);
   touch-action: none;
   user-select: none;
 }
@@ -45,7 +43,7 @@
 .map > small {
   position: absolute;
   bottom: 4px;
-  left: 8px;
+  left: 32px;
   font-size: inherit;
 }
 
