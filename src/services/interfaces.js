@@ -1,6 +1,6 @@
 /**
  * The device capabilities and vendor interfaces that an entry point passes to `App`.
- * A method fails by rejecting with an `AppError` (src/api/AppError.js); a cancellation resolves null.
+ * A method fails by rejecting with an `AppError` (functions/domain/AppError.js); a cancellation resolves null.
  *
  * @typedef {object} Services
  * @property {{ auth: object, firestore: object, functions: object }} firebase

@@ -1,6 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 import { GoogleSignin, statusCodes } from '@react-native-google-signin/google-signin';
-import { AppError } from '../../api/AppError';
+import { AppError } from '@rebond/functions/domain/AppError';
 
 // CommonStatusCodes.NETWORK_ERROR of Google Play services, which `statusCodes` omits.
 const ANDROID_NETWORK_ERROR_CODE = '7';

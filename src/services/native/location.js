@@ -1,6 +1,6 @@
 import { PermissionsAndroid, Platform } from 'react-native';
 import Geolocation, { PositionError } from 'react-native-geolocation-service';
-import { AppError } from '../../api/AppError';
+import { AppError } from '@rebond/functions/domain/AppError';
 
 // Positions serve distances in kilometers, so approximate accuracy is sufficient.
 const POSITION_OPTIONS = {

@@ -1,4 +1,4 @@
-import { AppError } from '../../api/AppError';
+import { AppError } from '@rebond/functions/domain/AppError';
 
 /** Runs `operation` and converts its failure to an `AppError` with the given `reason`. */
 export async function withErrorReason(reason, operation) {

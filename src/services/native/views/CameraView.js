@@ -7,7 +7,7 @@ import {
 } from 'react';
 import { AppState, View } from 'react-native';
 import { Camera, useCameraDevice } from 'react-native-vision-camera';
-import { AppError } from '../../../api/AppError';
+import { AppError } from '@rebond/functions/domain/AppError';
 import { createMediaFile } from '../createMediaFile';
 import { withErrorReason } from '../withErrorReason';
 
