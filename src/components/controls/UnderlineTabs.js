@@ -43,7 +43,7 @@ export function UnderlineTabs({ options, value, onChange }) {
 }
 
 const useStyles = createStyles((colors) => ({
-  bar: { borderBottomWidth: 1, borderBottomColor: colors.border },
+  bar: { marginBottom: spacing.sm, borderBottomWidth: 1, borderBottomColor: colors.border },
   content: { flexGrow: 1 },
   tab: {
     flexGrow: 1,

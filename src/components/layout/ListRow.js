@@ -52,7 +52,7 @@ export function ListRow({
       ) : (
         <View style={styles.content}>{content}</View>
       )}
-      {Boolean(trailingNode) && <View>{trailingNode}</View>}
+      {Boolean(trailingNode) && <View style={styles.trailingNode}>{trailingNode}</View>}
     </Row>
   );
 }
@@ -66,5 +66,6 @@ const styles = StyleSheet.create({
     minHeight: 56,
     paddingVertical: spacing.sm,
   },
+  trailingNode: { paddingVertical: 6 },
   trailingText: { maxWidth: '40%' },
 });

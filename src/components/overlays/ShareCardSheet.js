@@ -53,7 +53,7 @@ const useStyles = createStyles((colors) => ({
   // The corners are rounded outside the captured view, so the image has no transparent pixels.
   frame: { borderRadius: radii.lg, borderWidth: 1, borderColor: colors.border, overflow: 'hidden' },
   card: { backgroundColor: colors.card },
-  banner: { height: 132, borderBottomWidth: 4, borderBottomColor: colors.accent },
+  banner: { aspectRatio: 2.7, borderBottomWidth: 4, borderBottomColor: colors.accent },
   content: { gap: spacing.md, padding: spacing.lg },
   signature: { padding: spacing.md, borderTopWidth: 1, borderTopColor: colors.border },
 }));

@@ -47,9 +47,9 @@ export function Sheet({ isVisible, ...sheetProps }) {
       <GestureHandlerRootView style={styles.fill}>
         <View
           aria-hidden={isClosing}
-          pointerEvents={isClosing ? 'none' : 'auto'}
+
           onAccessibilityEscape={sheetProps.onClose}
-          style={styles.fill}
+          style={[styles.fill, isClosing && styles.closing]}
         >
           <SheetContext value={displayedProps}>
             <SheetPanel isClosing={isClosing} />
@@ -61,4 +61,4 @@ export function Sheet({ isVisible, ...sheetProps }) {
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({ fill: { flex: 1 }, closing: { pointerEvents: 'none' } });

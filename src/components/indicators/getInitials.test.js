@@ -1,0 +1,11 @@
+import { getInitials } from './getInitials';
+
+test.each([
+  ['Camille Martin', 2, 'CM'],
+  ['Camille Martin', 1, 'C'],
+  ['  éloïse   de la Tour', 2, 'ÉD'],
+  ['🔥Léo 🇫🇷 Bernard', 2, 'LB'],
+  ['👨‍👩‍👧', 2, ''],
+])('getInitials(%j, %i) is %j', (name, maxCount, expectedInitials) => {
+  expect(getInitials(name, maxCount)).toBe(expectedInitials);
+});
