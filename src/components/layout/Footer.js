@@ -2,10 +2,13 @@ import { View } from 'react-native';
 import { createStyles, GUTTER, spacing } from '../../theme';
 
 /** The action bar at the bottom of a screen or a sheet. */
-export function Footer({ bottomInset, style, children }) {
+export function Footer({ bottomInset, onHeightChange, children }) {
   const styles = useStyles();
   return (
-    <View style={[styles.footer, { paddingBottom: bottomInset + spacing.md }, style]}>
+    <View
+      style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}
+      onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}
+    >
       {children}
     </View>
   );

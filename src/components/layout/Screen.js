@@ -40,11 +40,10 @@ export function Screen({ header, footer, children, isScrollable, onRefresh, hasT
         <View style={[styles.body, { paddingBottom: contentInset }]}>{children}</View>
       )}
       {Boolean(footer) && (
-        <KeyboardStickyView
-          offset={{ opened: bottomInset }}
-          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-        >
-          <Footer bottomInset={bottomInset}>{footer}</Footer>
+        <KeyboardStickyView offset={{ opened: bottomInset }}>
+          <Footer bottomInset={bottomInset} onHeightChange={setFooterHeight}>
+            {footer}
+          </Footer>
         </KeyboardStickyView>
       )}
     </View>

@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetFooter, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useContext, useEffect, useRef, useState } from 'react';
+import { createContext, useContext, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
@@ -15,6 +15,7 @@ import { SHEET_CLOSE_MS } from './useSheetLayers';
 
 const TALL_SNAP_POINTS = ['100%'];
 const OPEN_ANIMATION = { duration: 250 };
+const FooterLayoutContext = createContext(null);
 
 export function SheetPanel({ isClosing }) {
   const styles = useStyles();
@@ -22,6 +23,8 @@ export function SheetPanel({ isClosing }) {
   const { onClose, footer, isTall, children } = useContext(SheetContext);
   const sheetRef = useRef(null);
   const [isDraggedDown, setIsDraggedDown] = useState(false);
+  // Measured here because enableFooterMarginAdjustment races with the library's dynamic sizing.
+  const [footerHeight, setFooterHeight] = useState(0);
 
   useEffect(() => {
     if (isClosing) {
@@ -41,32 +44,31 @@ export function SheetPanel({ isClosing }) {
   }
 
   return (
-    <BottomSheet
-      ref={sheetRef}
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
-      snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
-      enableDynamicSizing={!isTall}
-      enablePanDownToClose
-      topInset={insets.top + spacing.xxl}
-      animationConfigs={OPEN_ANIMATION}
-      keyboardBlurBehavior="restore"
-      backgroundComponent={SheetBackground}
-      backdropComponent={SheetBackdrop}
-      handleComponent={SheetHeader}
-      footerComponent={footer ? SheetFooter : undefined}
-      onClose={handlePanelClose}
-    >
-      <BottomSheetScrollView
-        enableFooterMarginAdjustment={Boolean(footer)}
-        keyboardShouldPersistTaps="handled"
+    <FooterLayoutContext value={setFooterHeight}>
+      <BottomSheet
+        ref={sheetRef}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
+        enableDynamicSizing={!isTall}
+        enablePanDownToClose
+        topInset={insets.top + spacing.xxl}
+        animationConfigs={OPEN_ANIMATION}
+        keyboardBlurBehavior="restore"
+        backgroundComponent={SheetBackground}
+        backdropComponent={SheetBackdrop}
+        handleComponent={SheetHeader}
+        footerComponent={footer ? SheetFooter : undefined}
+        onClose={handlePanelClose}
       >
-        <View style={[styles.content, !footer && { marginBottom: insets.bottom }]}>
-          <HasGutterContext value>{children}</HasGutterContext>
-        </View>
-      </BottomSheetScrollView>
-    </BottomSheet>
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <View style={[styles.content, { marginBottom: footer ? footerHeight : insets.bottom }]}>
+            <HasGutterContext value>{children}</HasGutterContext>
+          </View>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </FooterLayoutContext>
   );
 }
 
@@ -120,9 +122,12 @@ function SheetHeader() {
 function SheetFooter({ animatedFooterPosition }) {
   const insets = useSafeAreaInsets();
   const { footer } = useContext(SheetContext);
+  const setFooterHeight = useContext(FooterLayoutContext);
   return (
     <BottomSheetFooter animatedFooterPosition={animatedFooterPosition}>
-      <Footer bottomInset={insets.bottom}>{footer}</Footer>
+      <Footer bottomInset={insets.bottom} onHeightChange={setFooterHeight}>
+        {footer}
+      </Footer>
     </BottomSheetFooter>
   );
 }
