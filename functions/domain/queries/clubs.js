@@ -1,0 +1,5 @@
+export const clubSearchQuery = {
+  collection: 'clubs',
+  filters: { isArchived: ['isArchived', '=='] },
+  optionalFilters: { prefix: ['searchPrefixes', 'array-contains'], region: ['region', '=='] },
+};

@@ -1,0 +1,5 @@
+export const playerSearchQuery = {
+  collection: 'users',
+  filters: { prefix: ['searchPrefixes', 'array-contains'] },
+  optionalFilters: { region: ['region', '=='] },
+};

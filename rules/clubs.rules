@@ -1,0 +1,3 @@
+match /clubs/{clubId} {
+  allow read: if isSignedIn();
+}

@@ -1,0 +1,67 @@
+import { readFileSync } from 'node:fs';
+import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
+import { doc, setDoc, setLogLevel } from 'firebase/firestore';
+import { HOST, PORTS } from '../dev/emulatorSettings.mjs';
+import { createUserDocument } from '../functions/domain/profile.js';
+import { encodeTimes } from '../functions/domain/timeFields.js';
+import { createId } from '../functions/testing/emulator.js';
+import { TEST_PROFILE } from '../functions/testing/players.js';
+
+/**
+ * Gives a test file its own project under firestore.rules, reset before each test. It holds the
+ * active players `owner` and `other`, and the accounts `deleted` and `suspended`.
+ */
+export function useRulesEnvironment() {
+  let environment;
+
+  function seed(documentsByPath) {
+    return environment.withSecurityRulesDisabled((context) => {
+      const firestore = context.firestore();
+      return Promise.all(
+        Object.entries(documentsByPath).map(([path, data]) =>
+          setDoc(doc(firestore, path), encodeTimes(data)),
+        ),
+      );
+    });
+  }
+
+  /** A null `userId` is a signed-out client. */
+  function getFirestoreAs(userId) {
+    const context = userId
+      ? environment.authenticatedContext(userId)
+      : environment.unauthenticatedContext();
+    return context.firestore();
+  }
+
+  beforeAll(async () => {
+    setLogLevel('silent');
+    environment = await initializeTestEnvironment({
+      projectId: createId('demo'),
+      firestore: {
+        host: HOST,
+        port: PORTS.firestore,
+        rules: readFileSync('firestore.rules', 'utf8'),
+      },
+    });
+  });
+
+  beforeEach(async () => {
+    const createUser = (userId) =>
+      createUserDocument({ userId, profile: TEST_PROFILE, position: null, currentTime: 0 });
+    await environment.clearFirestore();
+    await seed({
+      'users/owner': createUser('owner'),
+      'users/other': createUser('other'),
+      'users/suspended': { ...createUser('suspended'), suspendedAt: 1 },
+      'users/deleted': { deletedAt: 1 },
+    });
+  });
+
+  afterAll(() => environment.cleanup());
+
+  return {
+    seed,
+    getFirestoreAs,
+    getReferenceAs: (userId, path) => doc(getFirestoreAs(userId), path),
+  };
+}

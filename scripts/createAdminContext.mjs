@@ -1,0 +1,8 @@
+/** Loads the Admin SDK on demand, so that commands that need no Firebase start without it. */
+export async function createAdminContext() {
+  if (!process.env.GCLOUD_PROJECT) {
+    throw new Error('GCLOUD_PROJECT is not set: set it to the id of the Firebase project.');
+  }
+  const { createContext } = await import('../functions/src/shared/createContext.js');
+  return createContext();
+}
