@@ -1,0 +1,58 @@
+import { DAY_MS } from '@rebond/functions/domain/time';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+
+export const CACHE_STORAGE_NAME = 'queryCache';
+
+// A row of AsyncStorage holds about 2 MB on Android.
+const MAX_CACHE_LENGTH = 1_200_000;
+const STORED_PAGE_COUNT = 2;
+
+function keepFirstPages(data) {
+  if (!data?.pageParams) {
+    return data;
+  }
+  return {
+    pages: data.pages.slice(0, STORED_PAGE_COUNT),
+    pageParams: data.pageParams.slice(0, STORED_PAGE_COUNT),
+  };
+}
+
+/** Keeps the most recently updated queries that fit, each marked as a success. */
+function selectStoredQueries(queries) {
+  let totalLength = 0;
+  return [...queries]
+    .sort((left, right) => right.state.dataUpdatedAt - left.state.dataUpdatedAt)
+    .map(({ promise, ...query }) => ({
+      ...query,
+      state: { ...query.state, status: 'success', error: null, fetchFailureReason: null },
+    }))
+    .filter((query) => {
+      totalLength += JSON.stringify(query).length;
+      return totalLength <= MAX_CACHE_LENGTH;
+    });
+}
+
+/** Stores every query that has data, except those with `meta: { isTransient: true }`. */
+export function createPersistOptions(accountStorage) {
+  return {
+    maxAge: 60 * DAY_MS,
+    persister: createAsyncStoragePersister({
+      key: CACHE_STORAGE_NAME,
+      storage: {
+        getItem: accountStorage.read,
+        setItem: accountStorage.write,
+        removeItem: accountStorage.remove,
+      },
+      serialize: (client) => ({
+        ...client,
+        clientState: { mutations: [], queries: selectStoredQueries(client.clientState.queries) },
+      }),
+      deserialize: (client) => client,
+    }),
+    dehydrateOptions: {
+      shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && !meta?.isTransient,
+      shouldDehydrateMutation: () => false,
+      serializeData: keepFirstPages,
+    },
+  };
+}

@@ -1,0 +1,36 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useCallback, useMemo } from 'react';
+import { useAccount } from './AccountProvider';
+
+/**
+ * State that the account keeps on this phone, shared by every component that uses `name`.
+ * `definition` is a constant `{ name, schema, defaultValue }`.
+ * `updateValue(previous => next)` resolves once the value is stored.
+ */
+export function useStoredValue(definition) {
+  const { accountStorage } = useAccount();
+  const queryClient = useQueryClient();
+  const { name, schema, defaultValue } = definition;
+
+  const options = useMemo(
+    () => ({
+      queryKey: ['storedValue', name],
+      queryFn: async () => (await accountStorage.read(name, schema)) ?? defaultValue,
+      networkMode: 'always',
+      staleTime: 'static',
+      meta: { isTransient: true },
+    }),
+    [accountStorage, name, schema, defaultValue],
+  );
+  const { data = defaultValue, isPending } = useQuery(options);
+
+  const updateValue = useCallback(
+    async (getNextValue) => {
+      await queryClient.ensureQueryData(options);
+      await accountStorage.write(name, queryClient.setQueryData(options.queryKey, getNextValue));
+    },
+    [accountStorage, name, options, queryClient],
+  );
+
+  return { value: data, isLoaded: !isPending, updateValue };
+}

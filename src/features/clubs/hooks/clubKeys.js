@@ -1,0 +1,5 @@
+export const clubKeys = {
+  all: ['clubs'],
+  detail: (clubId) => ['clubs', 'detail', clubId],
+  search: (queryText, region) => ['clubs', 'search', queryText, region],
+};

@@ -1,0 +1,14 @@
+import { useQuery } from '@tanstack/react-query';
+import { useAccount } from '../../../api/AccountProvider';
+import { fetchClub } from '../api/clubs';
+import { clubKeys } from './clubKeys';
+
+/** Idle while `clubId` is null. */
+export function useClubQuery(clubId) {
+  const { firebase } = useAccount();
+  return useQuery({
+    queryKey: clubKeys.detail(clubId),
+    queryFn: () => fetchClub(firebase, clubId),
+    enabled: Boolean(clubId),
+  });
+}

@@ -1,0 +1,3 @@
+import { ResultRefresher } from './components/ResultRefresher';
+
+export const playersFeature = { routes: [], BackgroundTask: ResultRefresher };

@@ -1,0 +1,53 @@
+import { isActivePlayer } from '@rebond/functions/domain/profile';
+import { useIsRestoring } from '@tanstack/react-query';
+import { AccountProvider } from '../api/AccountProvider';
+import { useSignedInUserId } from '../features/auth/hooks/useSignedInUserId';
+import { AccountStatusScreen } from '../features/auth/screens/AccountStatusScreen';
+import { OnboardingScreen } from '../features/auth/screens/OnboardingScreen';
+import { SignInScreen } from '../features/auth/screens/SignInScreen';
+import { CurrentPlayerContext, useOwnUserQuery } from '../features/players/hooks/useCurrentPlayer';
+import { linking, publicRoutes, stackRoutes } from './routes';
+import { StackNavigator } from './StackNavigator';
+import { TabNavigator } from './TabNavigator';
+
+const SIGN_IN_ROUTES = [{ name: 'SignIn', component: SignInScreen }, ...publicRoutes];
+const ONBOARDING_ROUTES = [{ name: 'Onboarding', component: OnboardingScreen }];
+const ACCOUNT_STATUS_ROUTES = [{ name: 'AccountStatus', component: AccountStatusScreen }];
+const PLAYER_ROUTES = [{ name: 'Tabs', component: TabNavigator }, ...stackRoutes];
+
+function AccountNavigator() {
+  const isRestoringCache = useIsRestoring();
+  const { data: user } = useOwnUserQuery();
+
+  if (isRestoringCache) {
+    return null;
+  }
+  if (user === null) {
+    return <StackNavigator key="onboarding" routes={ONBOARDING_ROUTES} />;
+  }
+  if (!isActivePlayer(user)) {
+    return <StackNavigator key="accountStatus" routes={ACCOUNT_STATUS_ROUTES} />;
+  }
+  // Only this stack handles links, so a link that launched the app opens after sign-in.
+  return (
+    <CurrentPlayerContext value={user}>
+      <StackNavigator routes={PLAYER_ROUTES} linking={linking} />
+    </CurrentPlayerContext>
+  );
+}
+
+export function RootNavigator() {
+  const { isLoaded, userId } = useSignedInUserId();
+
+  if (!isLoaded) {
+    return null;
+  }
+  if (!userId) {
+    return <StackNavigator routes={SIGN_IN_ROUTES} />;
+  }
+  return (
+    <AccountProvider key={userId} userId={userId}>
+      <AccountNavigator />
+    </AccountProvider>
+  );
+}
