@@ -1,7 +1,7 @@
 export const PROJECT_ID = 'demo-rebond';
 export const HOST = '127.0.0.1';
 
-/** The emulator ports repeat those of dev/firebase.json, which the Firebase CLI reads. */
+/** The emulator ports repeat those of firebase.dev.json, which the Firebase CLI reads. */
 export const PORTS = {
   auth: 9099,
   firestore: 8080,

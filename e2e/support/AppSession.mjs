@@ -1,0 +1,64 @@
+import { expect } from '@playwright/test';
+import { getTranslator } from './translate.mjs';
+
+/** One player's phone. Its locators match only what is on the screen in front. */
+export class AppSession {
+  constructor(page, language) {
+    this.page = page;
+    this.t = getTranslator(language);
+  }
+
+  /** A string `name` matches the whole accessible name; pass a RegExp to match a part. */
+  getByRole(role, name) {
+    return this.page.getByRole(role, { name, exact: true }).filter({ visible: true });
+  }
+
+  getButton(name) {
+    return this.getByRole('button', name);
+  }
+
+  getText(text) {
+    return this.page.getByText(text, { exact: true }).filter({ visible: true });
+  }
+
+  /** Presses the topmost button named `name`: a dialog's or a sheet's before the screen's. */
+  press(name, role = 'button') {
+    return this.getByRole(role, name).last().click();
+  }
+
+  fill(name, text) {
+    return this.getByRole('textbox', name).or(this.getByRole('searchbox', name)).last().fill(text);
+  }
+
+  expectText(text) {
+    return expect(this.getText(text).first()).toBeVisible();
+  }
+
+  /** Starts the app again at a deep link path. Its storage and session are kept. */
+  async open(path) {
+    await this.page.goto(path);
+  }
+
+  async restart() {
+    await this.page.reload();
+  }
+
+  /** Changes the dev controls: see docs/development.md. */
+  updateControls(changes) {
+    return this.page.evaluate((update) => window.devControls.update(update), changes);
+  }
+
+  /** Returns what the fakes were asked to do. */
+  async getEvents(type) {
+    const events = await this.page.evaluate(() => window.devControls.getEvents());
+    return events.filter((event) => event.type === type);
+  }
+
+  /** Waits until the app's storage holds `text`, so that a restart finds it. */
+  waitForStoredText(text) {
+    return this.page.waitForFunction(
+      (expectedText) => Object.values(sessionStorage).some((value) => value.includes(expectedText)),
+      text,
+    );
+  }
+}
