@@ -1,1 +1,3 @@
-export const feedFeature = { routes: [] };
+import { HomeScreen } from './screens/HomeScreen';
+
+export const feedFeature = { routes: [{ name: 'Home', component: HomeScreen, path: '' }] };
