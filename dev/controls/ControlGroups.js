@@ -16,49 +16,48 @@ function useControlValue(controls, name) {
   return useSyncExternalStore(controls.subscribe, () => controls.getState()[name]);
 }
 
-/** Sets the control `name` to one value. `options` maps each label to its value. */
+/** `options` maps each label to its value. */
+function Choices({ role, options, isChecked, onSelect }) {
+  return Object.entries(options).map(([label, value]) => (
+    <DevButton
+      key={label}
+      role={role}
+      label={label}
+      aria-checked={isChecked(value)}
+      isHighlighted={isChecked(value)}
+      onPress={() => onSelect(value)}
+    />
+  ));
+}
+
+/** Sets the control `name` to one value of `options`. */
 export function SingleChoiceGroup({ controls, name, title, options }) {
   const selectedJson = JSON.stringify(useControlValue(controls, name));
   return (
     <ControlGroup title={title} role="radiogroup">
-      {Object.entries(options).map(([label, value]) => {
-        const isChecked = JSON.stringify(value) === selectedJson;
-        return (
-          <DevButton
-            key={label}
-            role="radio"
-            label={label}
-            aria-checked={isChecked}
-            isHighlighted={isChecked}
-            onPress={() => controls.update({ [name]: value })}
-          />
-        );
-      })}
+      <Choices
+        role="radio"
+        options={options}
+        isChecked={(value) => JSON.stringify(value) === selectedJson}
+        onSelect={(value) => controls.update({ [name]: value })}
+      />
     </ControlGroup>
   );
 }
 
-/** Sets the control `name` to an array of values. `options` maps each label to its value. */
+/** Sets the control `name` to an array of values of `options`. */
 export function MultipleChoiceGroup({ controls, name, title, options }) {
   const selectedValues = useControlValue(controls, name);
+  const isChecked = (value) => selectedValues.includes(value);
+
+  function toggleValue(value) {
+    const otherValues = selectedValues.filter((selectedValue) => selectedValue !== value);
+    controls.update({ [name]: isChecked(value) ? otherValues : [...otherValues, value] });
+  }
+
   return (
     <ControlGroup title={title}>
-      {Object.entries(options).map(([label, value]) => {
-        const isChecked = selectedValues.includes(value);
-        const otherValues = selectedValues.filter((selectedValue) => selectedValue !== value);
-        return (
-          <DevButton
-            key={label}
-            role="checkbox"
-            label={label}
-            aria-checked={isChecked}
-            isHighlighted={isChecked}
-            onPress={() =>
-              controls.update({ [name]: isChecked ? otherValues : [...otherValues, value] })
-            }
-          />
-        );
-      })}
+      <Choices role="checkbox" options={options} isChecked={isChecked} onSelect={toggleValue} />
     </ControlGroup>
   );
 }
