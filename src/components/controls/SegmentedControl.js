@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { createStyles, radii, spacing } from '../../theme';
 import { Text } from '../layout/Text';
-import { Touchable } from './Touchable';
+import { Tab } from './Tab';
 
 const TRACK_PADDING = 3;
 
@@ -12,18 +12,17 @@ export function SegmentedControl({ options, value, onChange }) {
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
-          <Touchable
+          <Tab
             key={String(option.value)}
-            role="tab"
-            label={option.label}
-            aria-selected={isSelected}
-            onPress={() => onChange(option.value)}
+            option={option}
+            isSelected={isSelected}
+            onSelect={onChange}
             style={[styles.segment, isSelected && styles.selected]}
           >
             <Text variant="label" color={isSelected ? 'onAccent' : 'textSecondary'} align="center">
               {option.label}
             </Text>
-          </Touchable>
+          </Tab>
         );
       })}
     </View>

@@ -2,7 +2,7 @@ import { ScrollView, View } from 'react-native';
 import { createStyles, spacing } from '../../theme';
 import { useFullWidthStyle } from '../layout/gutter';
 import { Text } from '../layout/Text';
-import { Touchable } from './Touchable';
+import { Tab } from './Tab';
 
 export function UnderlineTabs({ options, value, onChange }) {
   const styles = useStyles();
@@ -18,12 +18,11 @@ export function UnderlineTabs({ options, value, onChange }) {
         {options.map((option) => {
           const isSelected = option.value === value;
           return (
-            <Touchable
+            <Tab
               key={String(option.value)}
-              role="tab"
-              label={option.label}
-              aria-selected={isSelected}
-              onPress={() => onChange(option.value)}
+              option={option}
+              isSelected={isSelected}
+              onSelect={onChange}
               style={styles.tab}
             >
               <Text
@@ -34,7 +33,7 @@ export function UnderlineTabs({ options, value, onChange }) {
                 {option.label}
               </Text>
               {isSelected && <View style={styles.indicator} />}
-            </Touchable>
+            </Tab>
           );
         })}
       </ScrollView>

@@ -2,10 +2,10 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from './Text';
 
 /** The title and subtitle that fill the middle of a row. */
-export function TitleBlock({ title, subtitle, color, numberOfLines }) {
+export function TitleBlock({ title, subtitle, variant = 'bodyStrong', ...titleProps }) {
   return (
     <View style={styles.block}>
-      <Text variant="bodyStrong" color={color} numberOfLines={numberOfLines}>
+      <Text variant={variant} {...titleProps}>
         {title}
       </Text>
       {Boolean(subtitle) && (

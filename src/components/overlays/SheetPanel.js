@@ -9,7 +9,7 @@ import { IconButton } from '../controls/IconButton';
 import { Footer } from '../layout/Footer';
 import { HasGutterContext } from '../layout/gutter';
 import { Row } from '../layout/Row';
-import { Text } from '../layout/Text';
+import { TitleBlock } from '../layout/TitleBlock';
 import { SheetContext } from './overlayContexts';
 import { SHEET_CLOSE_MS } from './useSheetLayers';
 
@@ -101,18 +101,13 @@ function SheetHeader() {
     <View style={styles.header}>
       <View style={styles.handle} />
       <Row>
-        <View style={styles.titles}>
-          {Boolean(title) && (
-            <Text role="heading" variant="heading" numberOfLines={2}>
-              {title}
-            </Text>
-          )}
-          {Boolean(subtitle) && (
-            <Text variant="bodySmall" color="textSecondary">
-              {subtitle}
-            </Text>
-          )}
-        </View>
+        <TitleBlock
+          title={title}
+          subtitle={subtitle}
+          variant="heading"
+          role="heading"
+          numberOfLines={2}
+        />
         <IconButton icon="close" label={t('ui.close')} onPress={onClose} />
       </Row>
     </View>
@@ -153,7 +148,6 @@ const useStyles = createStyles((colors) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.border,
   },
-  titles: { flex: 1 },
   content: {
     gap: spacing.md,
     paddingHorizontal: GUTTER,
