@@ -30,6 +30,11 @@ div[aria-hidden='true'][style*='display: none'] {
   visibility: hidden !important;
 }
 
+/* Focus scrolls the clipping containers of a sheet that is sliding in, which displaces it. */
+[aria-modal='true'] div[style*='overflow: hidden'] {
+  overflow: clip !important;
+}
+
 .notification-banner {
   position: fixed;
   inset: 50px 10px auto;
