@@ -63,7 +63,10 @@ export function PreviewPage() {
 
   return (
     <main className="preview">
-      <div className="phone" style={{ scale, marginBottom: (scale - 1) * FRAME_HEIGHT }}>
+      <div
+        className="phone"
+        style={{ transform: `scale(${scale})`, marginBottom: (scale - 1) * FRAME_HEIGHT }}
+      >
         <iframe title="Rebond" src={INITIAL_URL} onLoad={connectToFrame} />
       </div>
       <aside aria-label="Control panel">
