@@ -1,0 +1,11 @@
+export function areSetsEqual(sets, otherSets) {
+  return (
+    sets.length === otherSets.length &&
+    sets.every(({ a, b }, index) => a === otherSets[index].a && b === otherSets[index].b)
+  );
+}
+
+/** Returns "6–3, 4–6", with the games of `team` first. */
+export function formatSets(sets, team) {
+  return sets.map(({ a, b }) => (team === 'B' ? `${b}–${a}` : `${a}–${b}`)).join(', ');
+}
