@@ -1,1 +1,4 @@
-export const notifications = {};
+import { deliverNotification } from './deliverNotification.js';
+import { transferDeviceToken } from './transferDeviceToken.js';
+
+export const notifications = { triggers: { deliverNotification, transferDeviceToken } };
