@@ -1,4 +1,4 @@
-const TEST_FILES = ['**/*.test.js', 'src/testing/**', 'functions/testing/**'];
+const TEST_FILES = ['**/*.test.js', 'src/testing/**', 'functions/testing/**', 'rules/**'];
 const NODE_FILES = ['functions/**', 'scripts/**', 'bench/**', 'e2e/**', 'rules/**', '**/*.mjs'];
 const COLOR_LITERAL = {
   selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\(|hsla?\\()/i]',

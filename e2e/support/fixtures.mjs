@@ -39,6 +39,8 @@ export const test = baseTest.extend({
         email: account.email ?? `${account.id}@example.com`,
         displayName: account.displayName,
       };
+      // Under `npm run dev`, saving a file would otherwise reload the page during the test.
+      await page.routeWebSocket(/\/(hot|message)$/, () => {});
       await page.addInitScript(presetControls, { selectedAccount, ...controls });
       await beforeLoad?.(page);
       await page.goto(path);

@@ -1,4 +1,4 @@
-import { deleteApp, getApps, initializeApp } from 'firebase/app';
+import { deleteApp, initializeApp } from 'firebase/app';
 import {
   connectAuthEmulator,
   getAuth,
@@ -13,12 +13,15 @@ import { FUNCTIONS_REGION, getCallableName } from '../domain/deployment.js';
 import { createId, sharedContext } from './emulator.js';
 import { createPlayer } from './players.js';
 
+const clientApps = [];
+
 /**
  * Connects the client SDK as `account`, or signed out when it is null.
  * `call(featureName, command, input)` rejects with an error whose `details.reason` names a refusal.
  */
 export async function createClient(account) {
   const app = initializeApp({ projectId: PROJECT_ID, apiKey: 'test' }, createId('client'));
+  clientApps.push(app);
   const auth = getAuth(app);
   const firestore = getFirestore(app);
   const functions = getFunctions(app, FUNCTIONS_REGION);
@@ -45,5 +48,5 @@ export async function createSignedInPlayer(overrides) {
 }
 
 export async function closeClients() {
-  await Promise.all(getApps().map(deleteApp));
+  await Promise.all(clientApps.splice(0).map(deleteApp));
 }

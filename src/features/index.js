@@ -17,7 +17,8 @@ import { tournamentsFeature } from './tournaments';
 
 /**
  * A feature has `routes`, each `{ name, component, path, options }`, and may have a
- * `BackgroundTask` component that stays mounted while a player is signed in.
+ * `BackgroundTask` component that stays mounted while a player is signed in, and an `Overlay`
+ * component that is drawn above every screen.
  * A route with `isPublic` also opens before sign-in.
  */
 export const features = [

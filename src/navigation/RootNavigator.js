@@ -1,6 +1,7 @@
 import { isActivePlayer } from '@rebond/functions/domain/profile';
 import { useIsRestoring } from '@tanstack/react-query';
 import { AccountProvider } from '../api/AccountProvider';
+import { features } from '../features';
 import { useSignedInUserId } from '../features/auth/hooks/useSignedInUserId';
 import { AccountStatusScreen } from '../features/auth/screens/AccountStatusScreen';
 import { OnboardingScreen } from '../features/auth/screens/OnboardingScreen';
@@ -14,6 +15,7 @@ const SIGN_IN_ROUTES = [{ name: 'SignIn', component: SignInScreen }, ...publicRo
 const ONBOARDING_ROUTES = [{ name: 'Onboarding', component: OnboardingScreen }];
 const ACCOUNT_STATUS_ROUTES = [{ name: 'AccountStatus', component: AccountStatusScreen }];
 const PLAYER_ROUTES = [{ name: 'Tabs', component: TabNavigator }, ...stackRoutes];
+const OVERLAYS = features.map((feature) => feature.Overlay).filter(Boolean);
 
 function AccountNavigator() {
   const isRestoringCache = useIsRestoring();
@@ -31,7 +33,11 @@ function AccountNavigator() {
   // Only this stack handles links, so a link that launched the app opens after sign-in.
   return (
     <CurrentPlayerContext value={user}>
-      <StackNavigator routes={PLAYER_ROUTES} linking={linking} />
+      <StackNavigator routes={PLAYER_ROUTES} linking={linking}>
+        {OVERLAYS.map((Overlay, index) => (
+          <Overlay key={index} />
+        ))}
+      </StackNavigator>
     </CurrentPlayerContext>
   );
 }

@@ -7,8 +7,8 @@ import { useTheme } from '../theme';
 const Stack = createNativeStackNavigator();
 const SCREEN_OPTIONS = { headerShown: false, orientation: 'portrait' };
 
-/** A root stack that starts on the first of `routes`. */
-export function StackNavigator({ routes, linking }) {
+/** A root stack that starts on the first of `routes`. `children` are drawn above it. */
+export function StackNavigator({ routes, linking, children }) {
   const { splashScreen } = useServices();
   const { colors, isDark } = useTheme();
   const theme = useMemo(() => {
@@ -28,6 +28,7 @@ export function StackNavigator({ routes, linking }) {
           <Stack.Screen key={name} name={name} component={component} options={options} />
         ))}
       </Stack.Navigator>
+      {children}
     </NavigationContainer>
   );
 }

@@ -36,11 +36,9 @@ export async function runCommand(context, commands, { command, input }) {
     throw new AppError('invalidInput', `Unknown command: expected ${Object.keys(commands)}`);
   }
   const { schema, handler, allowsInactiveCaller = false } = commands[command];
-  const validInput = validateInput(schema, input);
-
   const caller = await getDocument(context.db, context.db.doc(`users/${context.callerId}`));
   if (!allowsInactiveCaller && !isActivePlayer(caller)) {
     throw new AppError('inactiveAccount', `Inactive account: callerId=${context.callerId}`);
   }
-  return (await handler({ ...context, caller }, validInput)) ?? null;
+  return (await handler({ ...context, caller }, validateInput(schema, input))) ?? null;
 }
