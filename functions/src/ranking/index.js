@@ -1,1 +1,3 @@
-export const ranking = {};
+import { takeRankingSnapshots } from './takeRankingSnapshots.js';
+
+export const ranking = { jobs: { takeRankingSnapshots } };

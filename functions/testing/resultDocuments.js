@@ -1,0 +1,72 @@
+import { createValidationWrites } from '../domain/history/matchResult.js';
+import { calculatePointsResult } from '../domain/ranking/pointsResult.js';
+import { getMatchWinner } from '../domain/score.js';
+
+export const WON_SETS = [
+  { a: 6, b: 3 },
+  { a: 6, b: 4 },
+];
+export const LOST_SETS = WON_SETS.map(({ a, b }) => ({ a: b, b: a }));
+
+/**
+ * Returns a `matches` document whose result awaits its points. `fields` needs `id`, `teamA`,
+ * `teamB` and `scheduledAt`. Team A wins unless `sets` is given.
+ */
+export function buildFinishedMatch(fields) {
+  const { teamA, teamB, scheduledAt, sets = WON_SETS, validatedAt = scheduledAt } = fields;
+  const playerIds = [...teamA, ...teamB];
+  const [creatorId, ...inviteeIds] = playerIds;
+  return {
+    creatorId,
+    venueText: 'Test Court',
+    clubId: null,
+    goldenPoint: false,
+    playerIds,
+    openSlot: false,
+    region: 'Bretagne',
+    level: 4,
+    invites: inviteeIds.map((userId) => ({ userId, status: 'accepted' })),
+    validations: [{ userId: teamB[0], vote: 'confirm', reason: null, at: validatedAt }],
+    state: 'validated',
+    sets,
+    winner: getMatchWinner(sets),
+    submittedBy: creatorId,
+    submittedAt: validatedAt,
+    submissionVersion: 1,
+    scoreVersion: 1,
+    validatedAt,
+    isPublic: true,
+    wasBroadcast: false,
+    createdAt: scheduledAt,
+    ...fields,
+  };
+}
+
+/**
+ * Validates `matches` (see `buildFinishedMatch`) in order and in memory, with the server's domain
+ * code. `players` have no result yet. Returns a Map from each path to the fields to merge into it.
+ */
+export function calculateResultDocuments(players, matches) {
+  const documents = new Map(
+    players.map(({ id, points }) => [`users/${id}`, { points, matchCount: 0, winCount: 0 }]),
+  );
+  const getPoints = (userId) => documents.get(`users/${userId}`).points;
+
+  for (const finishedMatch of matches.map(buildFinishedMatch)) {
+    const pointsResult = calculatePointsResult(finishedMatch, getPoints);
+    const match = { ...finishedMatch, pointsResult };
+    documents.set(`matches/${match.id}`, match);
+    for (const writes of createValidationWrites(documents, match, match.validatedAt)) {
+      documents.set(`users/${writes.change.userId}`, writes.userFields);
+      writes.entries.forEach(([path, fields]) => documents.set(path, fields));
+    }
+  }
+  return documents;
+}
+
+/** Returns the documents of one collection, with their ids, in the order of their first write. */
+export function listDocuments(documents, collectionName) {
+  return [...documents]
+    .filter(([path]) => path.startsWith(`${collectionName}/`))
+    .map(([path, fields]) => ({ ...fields, id: path.split('/')[1] }));
+}
