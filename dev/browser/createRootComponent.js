@@ -35,6 +35,8 @@ function createPhoneScreen({ isFramed }) {
 
 /** A phone-sized window shows the app alone. A larger one shows the same page in a phone frame. */
 export function createRootComponent() {
+  // Without an icon, the browser requests /favicon.ico and logs an error.
+  document.head.insertAdjacentHTML('beforeend', '<link rel="icon" href="data:,">');
   const isFramed = window.parent !== window;
   const isPhoneSized = Math.min(window.innerWidth, window.innerHeight) <= MAX_PHONE_WIDTH;
   return isFramed || isPhoneSized ? createPhoneScreen({ isFramed }) : PreviewPage;
