@@ -10,7 +10,7 @@ async function startStaticPreview() {
   console.log('Building the browser preview…');
   await runProcess(
     'expo',
-    ['export', 'dev', '--platform=web', `--output-dir=${PREVIEW_DIRECTORY}`],
+    ['export', '--platform=web', `--output-dir=${PREVIEW_DIRECTORY}`, 'dev'],
     {
       stdio: ['ignore', 'ignore', 'inherit'],
     },

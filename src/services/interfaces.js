@@ -32,6 +32,7 @@
  * @typedef {{ uri: string, mediaType: 'photo'|'video', byteCount: number, durationSeconds?: number }} MediaFile
  * @typedef {{ id: string, title: string, body: string, path: string }} Message
  *   `path` is a deep link path such as `/matches/abc`. Messages with the same `id` display once.
+ *   A pushed message also has `recipientId`, the account that it was sent to.
  *
  * @typedef {object} GoogleSignIn
  * @property {() => Promise<string|null>} requestIdToken Rejects with reason `offline` without a network.
