@@ -25,6 +25,8 @@ export const clubTournamentsQuery = {
 export const sampleTournamentsQuery = {
   collection: 'tournaments',
   filters: { isSample: ['isSample', '=='] },
+  optionalFilters: { beforeDate: ['endDate', '<'] },
+  orderBy: [['endDate', 'asc']],
 };
 
 export const catalogShardsQuery = {

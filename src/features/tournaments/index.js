@@ -1,1 +1,5 @@
-export const tournamentsFeature = { routes: [] };
+import { TournamentsScreen } from './screens/TournamentsScreen';
+
+export const tournamentsFeature = {
+  routes: [{ name: 'Tournaments', component: TournamentsScreen, path: 'tournaments' }],
+};

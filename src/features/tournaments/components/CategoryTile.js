@@ -1,0 +1,40 @@
+import { View } from 'react-native';
+import { Icon, Text } from '../../../components';
+import { createStyles, radii, useTheme } from '../../../theme';
+
+const TILE_SIZE = 56;
+const LONG_CATEGORY_LENGTH = 6;
+const APPEARANCES = {
+  padel: { icon: 'tennis-ball', fill: 'accentTint', content: 'accentText' },
+  tennis: { icon: 'tennis', fill: 'successTint', content: 'success' },
+};
+const CANCELLED_COLORS = { fill: 'inset', content: 'textSecondary' };
+
+export function CategoryTile({ tournament: { type, category, status } }) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { fill, content } = status === 'cancelled' ? CANCELLED_COLORS : APPEARANCES[type];
+  return (
+    <View style={[styles.tile, { backgroundColor: colors[fill] }]}>
+      <Icon name={APPEARANCES[type].icon} size={18} color={content} />
+      <Text
+        variant={category.length < LONG_CATEGORY_LENGTH ? 'label' : 'captionStrong'}
+        color={content}
+        allowFontScaling={false}
+      >
+        {category}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  tile: {
+    width: TILE_SIZE,
+    height: TILE_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 1,
+    borderRadius: radii.md,
+  },
+}));
