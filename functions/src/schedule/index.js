@@ -1,1 +1,3 @@
-export const schedule = {};
+import { sendReminders } from './sendReminders.js';
+
+export const schedule = { jobs: { sendReminders } };

@@ -1,1 +1,6 @@
-export const tournamentEditor = {};
+import { cancelTournament, updateTournament } from './changeTournament.js';
+import { createTournament } from './createTournament.js';
+
+export const tournamentEditor = {
+  commands: { createTournament, updateTournament, cancelTournament },
+};

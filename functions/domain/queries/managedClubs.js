@@ -1,0 +1,4 @@
+export const managedClubsQuery = {
+  collection: 'clubs',
+  filters: { userId: ['managerIds', 'array-contains'], isArchived: ['isArchived', '=='] },
+};
