@@ -1,1 +1,5 @@
-export const safetyFeature = { routes: [] };
+import { BlockedPlayersScreen } from './screens/BlockedPlayersScreen';
+
+export const safetyFeature = {
+  routes: [{ name: 'BlockedPlayers', component: BlockedPlayersScreen, path: 'blocked' }],
+};
