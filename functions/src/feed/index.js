@@ -1,1 +1,10 @@
-export const feed = {};
+import { deleteExpiredStories } from './deleteExpiredStories.js';
+import { deleteOwnPost } from './deleteOwnPost.js';
+import { getStoryExpiry } from './getStoryExpiry.js';
+import { recountReactions } from './recountReactions.js';
+
+export const feed = {
+  commands: { deleteOwnPost, getStoryExpiry },
+  jobs: { deleteExpiredStories },
+  triggers: { recountReactions },
+};

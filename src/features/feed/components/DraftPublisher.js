@@ -1,0 +1,6 @@
+import { useDraftPublishing } from '../hooks/useDraftPublishing';
+
+export function DraftPublisher() {
+  useDraftPublishing();
+  return null;
+}

@@ -1,0 +1,126 @@
+import { AppError } from '@rebond/functions/domain/AppError';
+import { onlineManager } from '@tanstack/react-query';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { renderWithProviders } from '../../../testing/renderWithProviders';
+import { createPost, fetchPost } from '../api/posts';
+import { DraftPublisher } from '../components/DraftPublisher';
+import { PostComposerScreen } from './PostComposerScreen';
+
+jest.mock('../api/posts');
+jest.mock('../../../api/firestore', () => ({ createDocumentId: () => 'draft' }));
+
+const MEGABYTE = 1024 * 1024;
+const PHOTO = { uri: 'file:///photo.jpg', mediaType: 'photo', byteCount: MEGABYTE };
+const VIDEO = { ...PHOTO, mediaType: 'video', durationSeconds: 10 };
+const MEDIA_URL = 'https://media.example.com/camille/draft';
+
+const press = async (name) => userEvent.press(await screen.findByRole('button', { name }));
+const createMediaStore = () => ({ upload: jest.fn(async () => MEDIA_URL), remove: jest.fn() });
+
+// A pending write keeps the composer open, as it has no screen to go back to.
+beforeEach(() => createPost.mockReset().mockReturnValue(new Promise(() => {})));
+
+function renderComposer({ mediaStore, ...options } = {}) {
+  return renderWithProviders(
+    <>
+      <PostComposerScreen />
+      <DraftPublisher />
+    </>,
+    { isOnline: true, services: { mediaStore }, ...options },
+  );
+}
+
+async function publishPhoto(mediaStore, options) {
+  const result = await renderComposer({ mediaStore, params: { capturedFile: PHOTO }, ...options });
+  await press('Publish');
+  return result;
+}
+
+test('an empty post cannot be published', async () => {
+  await renderComposer();
+  expect(screen.getByRole('button', { name: 'Publish' })).toBeDisabled();
+});
+
+describe('without a media store', () => {
+  test('offers no media control', async () => {
+    await renderComposer();
+    expect(screen.queryByRole('button', { name: /Camera|Gallery/ })).toBeNull();
+  });
+
+  test.each([
+    [{ kind: 'story' }, { kind: 'story', authorType: 'user', authorId: 'camille' }],
+    [{ clubId: 'club' }, { kind: 'announcement', authorType: 'club', authorId: 'club' }],
+  ])('publishes text with the parameters %j', async (params, expectedFields) => {
+    await renderComposer({ params, isOnline: false });
+    fireEvent.changeText(screen.getByLabelText('Caption'), ' Vamos ');
+    await press('Publish');
+    await screen.findByText('Waiting for a connection');
+    act(() => onlineManager.setOnline(true));
+    await waitFor(() => expect(createPost).toHaveBeenCalledTimes(1));
+    expect(createPost.mock.lastCall[1]).toMatchObject({ caption: 'Vamos', ...expectedFields });
+  });
+});
+
+test.each([
+  [{ ...VIDEO, durationSeconds: 61 }, 'A video can last 60 seconds at most.'],
+  [{ ...VIDEO, byteCount: 51 * MEGABYTE }, 'A video can be 50 MB at most.'],
+  [{ ...PHOTO, byteCount: 11 * MEGABYTE }, 'A photo can be 10 MB at most.'],
+])('%j is refused with its limit', async (file, expectedMessage) => {
+  const { services } = await renderComposer({ mediaStore: createMediaStore() });
+  services.mediaFiles.pick.mockResolvedValue(file);
+  await press('Gallery');
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+});
+
+test('the size limit applies after compression', async () => {
+  const { services } = await renderComposer({ mediaStore: createMediaStore() });
+  services.mediaFiles.pick.mockResolvedValue({ ...PHOTO, byteCount: 20 * MEGABYTE });
+  services.mediaFiles.compress.mockResolvedValue(PHOTO);
+  await press('Gallery');
+  expect(await screen.findByRole('button', { name: 'Remove the photo' })).toBeOnTheScreen();
+});
+
+test('shows the progress of an upload', async () => {
+  const upload = (_file, onProgress) => new Promise(() => onProgress(0.4));
+  await publishPhoto({ upload });
+  expect(await screen.findByRole('progressbar', { value: { now: 40 } })).toBeOnTheScreen();
+});
+
+describe('after a failed write', () => {
+  async function publishWithFailure() {
+    const mediaStore = createMediaStore();
+    createPost.mockRejectedValueOnce(new AppError('serverUnavailable', 'No response'));
+    await publishPhoto(mediaStore);
+    await screen.findByText('Post not sent');
+    return mediaStore;
+  }
+
+  async function discardDraft() {
+    await press('Discard');
+    await screen.findByText('Discard this draft?');
+    await userEvent.press(screen.getAllByRole('button', { name: 'Discard' }).pop());
+    await waitFor(() => expect(screen.queryByText('Post not sent')).toBeNull());
+  }
+
+  test('a retry reuses the id and the uploaded file', async () => {
+    const mediaStore = await publishWithFailure();
+    await press('Retry');
+    await waitFor(() => expect(createPost).toHaveBeenCalledTimes(2));
+    expect(createPost.mock.lastCall[1]).toMatchObject({ id: 'draft', mediaUrl: MEDIA_URL });
+    expect(mediaStore.upload).toHaveBeenCalledTimes(1);
+  });
+
+  test('discarding removes the uploaded file', async () => {
+    const mediaStore = await publishWithFailure();
+    fetchPost.mockResolvedValue(null);
+    await discardDraft();
+    expect(mediaStore.remove).toHaveBeenCalledWith(MEDIA_URL);
+  });
+
+  test('discarding keeps the file of a post that was in fact written', async () => {
+    const mediaStore = await publishWithFailure();
+    fetchPost.mockResolvedValue({ id: 'draft' });
+    await discardDraft();
+    expect(mediaStore.remove).not.toHaveBeenCalled();
+  });
+});
