@@ -3,11 +3,11 @@ import { StyleSheet } from 'react-native';
 import { Card, Divider, SectionLabel } from '../../../components';
 import { spacing } from '../../../theme';
 
-/** A labelled card of settings rows, with a divider between them. */
+/** A card of settings rows, with a divider between them. */
 export function RowGroup({ title, children }) {
   return (
     <>
-      <SectionLabel title={title} />
+      {Boolean(title) && <SectionLabel title={title} />}
       <Card isPadded={false} style={styles.card}>
         {Children.toArray(children).map((row, index) => (
           <Fragment key={row.key}>

@@ -1,0 +1,6 @@
+import { useCurrentPlayer } from '../../players/hooks/useCurrentPlayer';
+import { PlayerProfile } from '../components/PlayerProfile';
+
+export function ProfileScreen() {
+  return <PlayerProfile player={useCurrentPlayer()} isTabRoot />;
+}
