@@ -58,7 +58,7 @@ export function buildMatch({ players, state = 'ready', currentTime = 0, ...field
     ready: accept,
     in_progress: () => saveScore(accept(), { ...entry, sets: sets ?? WINNING_SETS.slice(0, 1) }),
     pending_validation: submit,
-    disputed: () => recordVote(submit(), buildVote('dispute', 'We won the second set 6–4.')),
+    disputed: () => recordVote(submit(), buildVote('dispute', 'Le dernier set était à 5–7.')),
     validated: () =>
       markValidated(recordVote(submit(), buildVote('confirm', null)), {
         pointsResult: buildPointsResult(submit(), players),

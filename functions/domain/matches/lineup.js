@@ -1,6 +1,8 @@
 // A match has four slots: 0 and 1 are team A, 2 and 3 are team B. An empty slot holds ''.
 
 export const SLOT_INDEXES = [0, 1, 2, 3];
+/** Holds the slot of a deleted account in a cancelled match. No `users` document has this id. */
+export const DELETED_PLAYER_ID = 'deleted-player';
 
 export function getSlots({ teamA, teamB }) {
   return [...teamA, ...teamB];
@@ -8,6 +10,10 @@ export function getSlots({ teamA, teamB }) {
 
 export function splitIntoTeams(slots) {
   return { teamA: slots.slice(0, 2), teamB: slots.slice(2) };
+}
+
+export function getSlotTeam(slotIndex) {
+  return slotIndex < 2 ? 'A' : 'B';
 }
 
 /** Returns 'A', 'B', or null when `userId` holds no slot. */

@@ -10,6 +10,8 @@ export const MAX_SCHEDULE_OFFSET_MS = 365 * DAY_MS;
 
 const hasNoDuplicates = (items) => new Set(items).size === items.length;
 
+export const matchReferenceSchema = object({ matchId: idSchema.required() });
+
 export const slotIndexSchema = number().required().oneOf(SLOT_INDEXES);
 
 export const slotsSchema = array(
@@ -39,8 +41,7 @@ export const matchDetailsSchema = object({
 });
 
 /** Checks types only: `assertValidSets` applies the rules of padel, and has its own error. */
-export const scoreEntrySchema = object({
-  matchId: idSchema.required(),
+export const scoreEntrySchema = matchReferenceSchema.shape({
   operationId: idSchema.required(),
   baseVersion: number().required().integer().min(0),
   sets: array(object({ a: number().required(), b: number().required() }).required().noUnknown())

@@ -1,3 +1,5 @@
+import { getTeam } from './lineup.js';
+
 export function areSetsEqual(sets, otherSets) {
   return (
     sets.length === otherSets.length &&
@@ -8,4 +10,9 @@ export function areSetsEqual(sets, otherSets) {
 /** Returns "6–3, 4–6", with the games of `team` first. */
 export function formatSets(sets, team) {
   return sets.map(({ a, b }) => (team === 'B' ? `${b}–${a}` : `${a}–${b}`)).join(', ');
+}
+
+/** Formats the result as its submitter would say it. */
+export function formatSubmittedSets(match) {
+  return formatSets(match.sets, getTeam(match, match.submittedBy));
 }

@@ -9,6 +9,10 @@ export const UNSCORED_STATES = ['draft', 'invited', 'ready'];
 const SCORED_STATES = ['in_progress', 'pending_validation', 'disputed'];
 export const ACTIVE_STATES = [...UNSCORED_STATES, ...SCORED_STATES];
 
+export function getAutoValidationTime(match) {
+  return match.submittedAt + AUTO_VALIDATION_DELAY_MS;
+}
+
 export function getVote(match, userId) {
   return match.validations.find((validation) => validation.userId === userId) ?? null;
 }

@@ -1,7 +1,7 @@
 // Each function returns the next match document. The caller checks the action first.
 import { AppError } from '../AppError.js';
 import { findInvalidSetIndex, getMatchWinner } from '../score.js';
-import { getInviteStatus, getSlots, splitIntoTeams } from './lineup.js';
+import { DELETED_PLAYER_ID, getInviteStatus, getSlots, splitIntoTeams } from './lineup.js';
 import { REMINDER_DELAY_MS } from './stateMachine.js';
 
 const STORED_OPERATION_COUNT = 20;
@@ -23,7 +23,7 @@ function applyChanges(match, changes) {
   const openSlot = openSlotIndexes.length > 0;
   return {
     ...nextMatch,
-    playerIds: getSlots(nextMatch).filter(Boolean),
+    playerIds: getSlots(nextMatch).filter((id) => id && id !== DELETED_PLAYER_ID),
     openSlot,
     // Only a disputed match holds a dispute reason, which is for its players alone.
     isPublic: state !== 'disputed' && (state === 'validated' || openSlot || wasBroadcast),
@@ -79,9 +79,6 @@ export function acceptInvitation(match, userId) {
 }
 
 export function joinMatch(match, userId, slotIndex) {
-  if (!match.openSlotIndexes.includes(slotIndex)) {
-    throw new AppError('slotTaken', `Slot is not open: slotIndex=${slotIndex}`);
-  }
   const slots = getSlots(match).map((id, index) => (index === slotIndex ? userId : id));
   const openSlotIndexes = match.openSlotIndexes.filter((index) => index !== slotIndex);
   return acceptInvitation({ ...match, ...splitIntoTeams(slots), openSlotIndexes }, userId);
@@ -93,7 +90,7 @@ export function removePlayer(match, userId) {
   return applyChanges(match, {
     ...splitIntoTeams(slots),
     invites: removeInvite(match, userId),
-    state: match.state === 'ready' && match.playerIds.includes(userId) ? 'invited' : match.state,
+    state: 'invited',
   });
 }
 
@@ -156,4 +153,24 @@ export function markValidated(match, { pointsResult, currentTime }) {
     remindAt: null,
     cancellationRequestedBy: null,
   });
+}
+
+/** Cancels the match and replaces `userId` with a placeholder that names no account. */
+export function anonymizePlayer(match, userId) {
+  const replaceId = (id) => (id === userId ? DELETED_PLAYER_ID : id);
+  return cancelMatch({
+    ...match,
+    ...splitIntoTeams(getSlots(match).map(replaceId)),
+    creatorId: replaceId(match.creatorId),
+    invites: removeInvite(match, userId),
+  });
+}
+
+/** Makes `successorId`, who has accepted, the creator, and frees the previous creator's slot. */
+export function handOverMatch(match, successorId) {
+  return {
+    ...removePlayer(match, match.creatorId),
+    creatorId: successorId,
+    invites: removeInvite(match, successorId),
+  };
 }

@@ -32,3 +32,8 @@ export function fetchOpenMatches(firebase, { region, level }, cursor) {
 export function callMatchCommand(firebase, command, input) {
   return callCommand(firebase, 'matches', command, input);
 }
+
+export function sendScoreEntry(firebase, { matchId, operationId, baseVersion, sets, isFinal }) {
+  const input = { matchId, operationId, baseVersion, sets, isFinal };
+  return callMatchCommand(firebase, 'enterScore', input);
+}

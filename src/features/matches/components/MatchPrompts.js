@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { getTeam } from '@rebond/functions/domain/matches/lineup';
-import { formatSets } from '@rebond/functions/domain/matches/sets';
+import { formatSubmittedSets } from '@rebond/functions/domain/matches/sets';
 import { getPendingQuestion } from '@rebond/functions/domain/matches/stateMachine';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -56,7 +55,7 @@ function QuestionPrompt({ matches }) {
   const isOnlyMatch = matches.length === 1;
   const subtitle = t(`matches.questions.${question}.summary`, {
     name: usePlayerName()(usePlayer(actorId), 'first'),
-    score: formatSets(match.sets, getTeam(match, match.submittedBy)),
+    score: formatSubmittedSets(match),
     date: formatDate(match.scheduledAt, 'weekdayDateTime'),
   });
 

@@ -1,0 +1,97 @@
+import { writeDocument } from '../../functions/testing/emulator.js';
+import { createPlayer } from '../../functions/testing/players.js';
+import { getDemoAccount } from '../support/scenes.mjs';
+import { createMatchWithPlayers, openSlot, pressKeys } from './steps.mjs';
+
+/** Opens `path` as Camille and waits for the text of `textKey`. */
+function createDemoScene(path, textKey) {
+  return async (openApp) => {
+    const app = await openApp(getDemoAccount('camille'), { path });
+    await app.expectText(app.t(textKey));
+    return app;
+  };
+}
+
+const openPendingResult = createDemoScene(
+  '/matches/demo-match-pending_validation',
+  'matches.points.atStake',
+);
+const openScoreEntry = createDemoScene('/matches/demo-match-ready/score', 'matches.score.undo');
+const openEditor = createDemoScene('/match-editor', 'matches.editor.courtHint');
+
+async function openValidatedMatch(openApp) {
+  const { players, path } = await createMatchWithPlayers('validated');
+  const app = await openApp(players[0], { path });
+  await app.expectText(app.t('matches.points.moved'));
+  return app;
+}
+
+async function enterScoreOffline(openApp) {
+  const { players, match, path } = await createMatchWithPlayers('ready');
+  const app = await openApp(players[0], { path });
+  await app.expectText(app.t('matches.points.atStake'));
+  await app.updateControls({ isOffline: true });
+  await app.press(app.t('matches.actions.enterScore'));
+  await pressKeys(app, [6, 3, 7, 5]);
+  await app.press(app.t('matches.score.submit'));
+  await app.expectText(app.t('matches.queue.stored'));
+  return { app, match };
+}
+
+export const scenes = {
+  upcoming: createDemoScene('/matches', 'matches.upcoming.toAnswer'),
+  async 'upcoming-empty'(openApp) {
+    const app = await openApp(await createPlayer({ region: 'Mayotte' }), { path: '/matches' });
+    await app.expectText(app.t('matches.upcoming.noOpenMatch'));
+    return app;
+  },
+  editor: openEditor,
+  'editor-filled': createDemoScene('/match-editor?matchId=demo-match-ready', 'common.save'),
+  async 'editor-picker'(openApp) {
+    const app = await openEditor(openApp);
+    await openSlot(app, 2);
+    await app.expectText(app.t('matches.picker.recent'));
+    return app;
+  },
+  'detail-invitation': createDemoScene('/matches/demo-match-invited', 'matches.points.atStake'),
+  'detail-open': createDemoScene('/matches/demo-match-open-2', 'matches.actions.join'),
+  'detail-ready': createDemoScene('/matches/demo-match-ready', 'matches.points.atStake'),
+  'detail-pending': openPendingResult,
+  'detail-disputed': createDemoScene('/matches/demo-match-disputed', 'matches.points.atStake'),
+  'detail-cancelled': createDemoScene('/matches/demo-match-cancelled', 'matches.notices.cancelled'),
+  'detail-validated': openValidatedMatch,
+  'detail-unavailable': createDemoScene('/matches/deleted', 'matches.unavailable.title'),
+  async dispute(openApp) {
+    const app = await openPendingResult(openApp);
+    await app.press(app.t('matches.actions.dispute'));
+    await app.expectText(app.t('matches.dispute.subtitle'));
+    return app;
+  },
+  async share(openApp) {
+    const app = await openValidatedMatch(openApp);
+    await app.press(app.t('common.share'));
+    await app.expectText(app.t('matches.share.title'));
+    return app;
+  },
+  async 'score-invalid'(openApp) {
+    const app = await openScoreEntry(openApp);
+    await pressKeys(app, [6, 3, 6, 5]);
+    await app.expectText(app.t('errors.invalidSetScore'));
+    return app;
+  },
+  async 'score-complete'(openApp) {
+    const app = await openScoreEntry(openApp);
+    await pressKeys(app, [6, 4, 3, 6, 7, 5]);
+    await app.expectText(app.t('matches.score.nextStep'));
+    return app;
+  },
+  'score-queued': async (openApp) => (await enterScoreOffline(openApp)).app,
+  async 'score-conflict'(openApp) {
+    const { app, match } = await enterScoreOffline(openApp);
+    const otherScore = { state: 'in_progress', sets: [{ a: 4, b: 6 }], scoreVersion: 1 };
+    await writeDocument(`matches/${match.id}`, otherScore);
+    await app.updateControls({ isOffline: false });
+    await app.expectText(app.t('matches.queue.conflict'));
+    return app;
+  },
+};

@@ -1,0 +1,6 @@
+import { useScoreSync } from '../hooks/useScoreSync';
+
+export function ScoreSync() {
+  useScoreSync();
+  return null;
+}

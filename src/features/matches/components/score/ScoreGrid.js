@@ -1,0 +1,121 @@
+import { MAX_SET_COUNT } from '@rebond/functions/domain/score';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { AvatarPair, Card, Column, Row, Text, Touchable } from '../../../../components';
+import { createStyles, radii, spacing } from '../../../../theme';
+import { getAvatarProps } from '../../../players/components/PlayerAvatar';
+import { usePlayerName } from '../../../players/hooks/usePlayerName';
+import { useTeamName } from '../../hooks/useTeamName';
+import { canSelectCell, getCellIndex } from '../../scoreDraft';
+
+const SET_INDEXES = Array.from({ length: MAX_SET_COUNT }, (_set, index) => index);
+const CELL_WIDTH = 50;
+const MIN_WIDTH_FOR_AVATARS = 360;
+
+function Cell({ label, gameCount, isActive, isInvalid, onPress, disabled }) {
+  const styles = useStyles();
+  const isFilled = gameCount !== undefined;
+  return (
+    <Touchable
+      role="radio"
+      label={isFilled ? `${label}, ${gameCount}` : label}
+      aria-checked={isActive}
+      disabled={disabled}
+      disabledStyle={null}
+      onPress={onPress}
+      style={[
+        styles.cell,
+        isFilled && styles.filledCell,
+        isActive && styles.activeCell,
+        isInvalid && styles.invalidCell,
+      ]}
+    >
+      <Text variant="largeTitle">{gameCount}</Text>
+    </Touchable>
+  );
+}
+
+function TeamRow({ team, players, draft, invalidSetIndex, onSelectCell }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const getPlayerName = usePlayerName();
+  const name = useTeamName()(players);
+  const hasAvatars = useWindowDimensions().width >= MIN_WIDTH_FOR_AVATARS;
+
+  return (
+    <Row>
+      {hasAvatars && <AvatarPair avatars={players.map(getAvatarProps)} size={36} />}
+      <Column gap={0} style={styles.names}>
+        {players.map((player) => (
+          <Text key={player.id} variant="label" numberOfLines={1}>
+            {getPlayerName(player, 'first')}
+          </Text>
+        ))}
+      </Column>
+      {SET_INDEXES.map((setIndex) => {
+        const cellIndex = getCellIndex(setIndex, team);
+        return (
+          <Cell
+            key={setIndex}
+            label={t('matches.score.gamesFor', { name, number: setIndex + 1 })}
+            gameCount={draft.games[cellIndex]}
+            isActive={cellIndex === draft.activeIndex}
+            isInvalid={setIndex === invalidSetIndex}
+            disabled={!canSelectCell(draft, cellIndex)}
+            onPress={() => onSelectCell(cellIndex)}
+          />
+        );
+      })}
+    </Row>
+  );
+}
+
+export function ScoreGrid({ playersByTeam, ...rowProps }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Card role="radiogroup" aria-label={t('matches.score.grid')} style={styles.card}>
+      <Row aria-hidden>
+        <View style={styles.names} />
+        {SET_INDEXES.map((setIndex) => (
+          <Text
+            key={setIndex}
+            variant="caption"
+            color="textSecondary"
+            align="center"
+            style={styles.setLabel}
+          >
+            {t('matches.score.set', { number: setIndex + 1 })}
+          </Text>
+        ))}
+      </Row>
+      {Object.entries(playersByTeam).map(([team, players]) => (
+        <TeamRow key={team} team={team} players={players} {...rowProps} />
+      ))}
+    </Card>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  card: { gap: spacing.sm, paddingTop: spacing.md },
+  names: { flex: 1 },
+  setLabel: { width: CELL_WIDTH },
+  cell: {
+    width: CELL_WIDTH,
+    minHeight: 56,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.md,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.border,
+  },
+  filledCell: { borderStyle: 'solid', backgroundColor: colors.inset },
+  activeCell: {
+    borderWidth: 2,
+    borderStyle: 'solid',
+    borderColor: colors.accentText,
+    backgroundColor: colors.accentTint,
+  },
+  invalidCell: { borderWidth: 2, borderColor: colors.error },
+}));

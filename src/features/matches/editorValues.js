@@ -1,0 +1,47 @@
+import { getSlots } from '@rebond/functions/domain/matches/lineup';
+import { addDays } from 'date-fns/addDays';
+import { set } from 'date-fns/set';
+import { startOfHour } from 'date-fns/startOfHour';
+import { subHours } from 'date-fns/subHours';
+
+const EVENING_TIME = { hours: 19, minutes: 0, seconds: 0, milliseconds: 0 };
+const MATCH_DURATION_HOURS = 2;
+
+/** Tomorrow evening, or for a match that `isPlayed`, one that has just ended. */
+export function getSuggestedTime(currentTime, { isPlayed }) {
+  const date = isPlayed
+    ? startOfHour(subHours(currentTime, MATCH_DURATION_HOURS))
+    : set(addDays(currentTime, 1), EVENING_TIME);
+  return date.getTime();
+}
+
+export function getEditedMatchValues(match) {
+  const { scheduledAt, venueText, clubId, goldenPoint, openSlotIndexes } = match;
+  return { scheduledAt, venueText, clubId, goldenPoint, openSlotIndexes, slots: getSlots(match) };
+}
+
+/** A rematch takes its venue and format from `previousMatch`. */
+export function getNewMatchValues({ slots, previousMatch, currentTime }) {
+  const { venueText = '', clubId = null, goldenPoint = false } = previousMatch ?? {};
+  const scheduledAt = getSuggestedTime(currentTime, { isPlayed: false });
+  return { scheduledAt, venueText, clubId, goldenPoint, openSlotIndexes: [], slots };
+}
+
+/**
+ * Returns the lineup with `userId` ('' for nobody) in the slot. A player who already holds another
+ * slot swaps with it.
+ */
+export function assignSlot({ slots, openSlotIndexes }, slotIndex, { userId = '', isOpen = false }) {
+  const previousIndex = userId ? slots.indexOf(userId) : -1;
+  const nextSlots = slots.map((id, index) => {
+    if (index === slotIndex) {
+      return userId;
+    }
+    return index === previousIndex ? slots[slotIndex] : id;
+  });
+  const otherOpenIndexes = openSlotIndexes.filter((index) => index !== slotIndex);
+  return {
+    slots: nextSlots,
+    openSlotIndexes: isOpen ? [...otherOpenIndexes, slotIndex].sort() : otherOpenIndexes,
+  };
+}
