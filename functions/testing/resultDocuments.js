@@ -1,45 +1,23 @@
 import { createValidationWrites } from '../domain/history/matchResult.js';
 import { calculatePointsResult } from '../domain/ranking/pointsResult.js';
-import { getMatchWinner } from '../domain/score.js';
+import { buildMatch, WINNING_SETS } from './buildMatch.js';
 
-export const WON_SETS = [
-  { a: 6, b: 3 },
-  { a: 6, b: 4 },
-];
-export const LOST_SETS = WON_SETS.map(({ a, b }) => ({ a: b, b: a }));
+export const LOSING_SETS = WINNING_SETS.map(({ a, b }) => ({ a: b, b: a }));
 
 /**
- * Returns a `matches` document whose result awaits its points. `fields` needs `id`, `teamA`,
- * `teamB` and `scheduledAt`. Team A wins unless `sets` is given.
+ * Returns a validated `matches` document that awaits its `pointsResult`. `fields` needs `id`,
+ * `teamA`, `teamB` and `scheduledAt`. Team A wins unless `sets` is given.
  */
 export function buildFinishedMatch(fields) {
-  const { teamA, teamB, scheduledAt, sets = WON_SETS, validatedAt = scheduledAt } = fields;
-  const playerIds = [...teamA, ...teamB];
-  const [creatorId, ...inviteeIds] = playerIds;
-  return {
-    creatorId,
-    venueText: 'Test Court',
-    clubId: null,
-    goldenPoint: false,
-    playerIds,
-    openSlot: false,
-    region: 'Bretagne',
-    level: 4,
-    invites: inviteeIds.map((userId) => ({ userId, status: 'accepted' })),
-    validations: [{ userId: teamB[0], vote: 'confirm', reason: null, at: validatedAt }],
+  const { teamA, teamB, scheduledAt, validatedAt = scheduledAt } = fields;
+  return buildMatch({
+    players: [...teamA, ...teamB].map((id) => ({ id, region: 'Bretagne', level: 4 })),
     state: 'validated',
-    sets,
-    winner: getMatchWinner(sets),
-    submittedBy: creatorId,
-    submittedAt: validatedAt,
-    submissionVersion: 1,
-    scoreVersion: 1,
-    validatedAt,
-    isPublic: true,
-    wasBroadcast: false,
+    currentTime: validatedAt,
     createdAt: scheduledAt,
     ...fields,
-  };
+    pointsResult: null,
+  });
 }
 
 /**

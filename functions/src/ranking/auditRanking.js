@@ -60,7 +60,9 @@ function auditPlayer(user, { matches, resultEntries }) {
   const expectedDocuments = recountPlayer(user, ownMatches, storedDocuments);
 
   return [...new Set([...expectedDocuments.keys(), ...storedDocuments.keys()])]
-    .flatMap((path) => compareDocument(path, expectedDocuments.get(path), storedDocuments.get(path)))
+    .flatMap((path) =>
+      compareDocument(path, expectedDocuments.get(path), storedDocuments.get(path)),
+    )
     .map((difference) => ({ userId: user.id, ...difference }));
 }
 

@@ -1,0 +1,100 @@
+import { K_FACTOR, MIN_POINTS } from '@rebond/functions/domain/elo';
+import { EVEN_MATCH_DELTA, explainChange } from '@rebond/functions/domain/ranking/explanation';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Card, Column, Divider, Notice, Row, Text } from '../../../components';
+import { useFormat } from '../../../i18n/useFormat';
+import { spacing } from '../../../theme';
+import { SplitBar } from '../../history/components/SplitBar';
+import { getDeltaStyle } from './deltaStyles';
+
+function TeamFigures({ title, rating, chance, align }) {
+  const { t } = useTranslation();
+  const { formatNumber, formatPercent } = useFormat();
+  return (
+    <Column accessible gap={0} style={styles.fill}>
+      <Text variant="caption" color="textSecondary" align={align}>
+        {title}
+      </Text>
+      <Text variant="heading" align={align}>
+        {formatNumber(rating)}
+      </Text>
+      <Text variant="caption" color="textSecondary" align={align}>
+        {t('ranking.explanation.chance', { chance: formatPercent(chance) })}
+      </Text>
+    </Column>
+  );
+}
+
+/** Returns the sentence that says why `change` has its size. */
+export function describeChange(t, change) {
+  const { situation } = explainChange(change);
+  return t(`ranking.explanation.${change.isWin ? 'win' : 'loss'}.${situation}`, {
+    evenPoints: EVEN_MATCH_DELTA,
+  });
+}
+
+/** From the two team ratings to the new total, for a `pointsChanges` document. */
+export function PointsExplanation({ change }) {
+  const { t } = useTranslation();
+  const { formatDelta, formatNumber, formatPercent } = useFormat();
+  const { isWin, delta, pointsAfter, teamRating, opponentRating } = change;
+  const { winChance, otherResultChance, eloPoints, isFloored } = explainChange(change);
+  // Rounding one chance and deriving the other keeps their sum at 100%.
+  const shownWinChance = Math.round(winChance * 100) / 100;
+
+  return (
+    <Card style={styles.card}>
+      <Row accessible justify="space-between">
+        <Column gap={0} style={styles.fill}>
+          <Text variant="subheading">{t(isWin ? 'ranking.win' : 'ranking.loss')}</Text>
+          <Text variant="bodySmall" color="textSecondary">
+            {t('ranking.explanation.total', {
+              before: formatNumber(pointsAfter - delta),
+              after: formatNumber(pointsAfter),
+            })}
+          </Text>
+        </Column>
+        <Text variant="display" color={getDeltaStyle(delta).color}>
+          {formatDelta(delta)}
+        </Text>
+      </Row>
+      <Text>{describeChange(t, change)}</Text>
+      <Divider />
+      <Row align="flex-start">
+        <TeamFigures
+          title={t('ranking.explanation.yourTeam')}
+          rating={teamRating}
+          chance={shownWinChance}
+        />
+        <TeamFigures
+          title={t('ranking.explanation.opponents')}
+          rating={opponentRating}
+          chance={1 - shownWinChance}
+          align="right"
+        />
+      </Row>
+      <SplitBar firstValue={winChance * 100} secondValue={(1 - winChance) * 100} />
+      <Text variant="bodySmall" color="textSecondary">
+        {t(`ranking.explanation.${isWin ? 'win' : 'loss'}.formula`, {
+          factor: K_FACTOR,
+          chance: formatPercent(otherResultChance),
+          count: eloPoints,
+        })}
+      </Text>
+      {isFloored && (
+        <Notice
+          icon="shield-check"
+          tone="accent"
+          message={t('ranking.explanation.floor', {
+            minimum: MIN_POINTS,
+            lostPoints: Math.abs(delta),
+            eloPoints,
+          })}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { gap: spacing.md }, fill: { flex: 1 } });

@@ -1,0 +1,9 @@
+export const rankingKeys = {
+  board: (board, aroundPoints) => ['ranking', 'board', board, aroundPoints],
+  standing: (board, points) => ['ranking', 'standing', board, points],
+  friends: (userIds) => ['ranking', 'friends', userIds],
+  snapshots: (userId, firstMonth) => ['ranking', 'snapshots', userId, firstMonth],
+  pointsHistory: ['ranking', 'pointsHistory'],
+  pointsChange: (matchId) => ['ranking', 'pointsChange', matchId],
+  validation: (sequence) => ['ranking', 'validation', sequence],
+};
