@@ -1,4 +1,5 @@
 import { createFunctions } from './src/createFunctions.js';
+import { vendorServices } from './vendorServices.js';
 
-// Firebase deploys each entry as `rebond-<name>`. Vendors are connected here: see docs/vendors.md.
-export const rebond = createFunctions({});
+// Firebase deploys each entry as `rebond-<name>`.
+export const rebond = createFunctions(vendorServices);

@@ -4,5 +4,6 @@ export async function createAdminContext() {
     throw new Error('GCLOUD_PROJECT is not set: set it to the id of the Firebase project.');
   }
   const { createContext } = await import('../functions/src/shared/createContext.js');
-  return createContext();
+  const { vendorServices } = await import('../functions/vendorServices.js');
+  return createContext(vendorServices);
 }
