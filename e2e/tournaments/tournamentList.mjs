@@ -25,9 +25,9 @@ export function typeSearch(app, queryText) {
   return app.fill(app.t('tournaments.search.placeholder'), queryText);
 }
 
-/** Presses the filter sheet's main button, whose label ends with or holds the result count. */
+/** Presses the filter sheet's main button: “Show 12 results”. */
 export async function applyFilterSheet(app) {
   const sheet = app.page.getByRole('dialog');
-  await sheet.getByRole('button').last().click();
+  await sheet.getByRole('button', { name: /^\D+ \d[\d,\s]* \D+s$/ }).click();
   await expect(sheet).toBeHidden();
 }

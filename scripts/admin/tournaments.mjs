@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { readFile, stat } from 'node:fs/promises';
 import { Option } from 'commander';
-import { DATE_ORDERS } from '../../functions/src/tournaments/import/dateOrder.js';
+import { DATE_ORDERS } from '../../functions/src/tournaments/import/parseDate.js';
 import { parseTournamentFile } from '../../functions/src/tournaments/import/parseTournamentFile.js';
 import { createAdminContext } from '../createAdminContext.mjs';
 

@@ -33,3 +33,8 @@ export const catalogShardsQuery = {
   collection: 'tournamentCatalogShards',
   filters: { shardIds: ['shardId', 'in'] },
 };
+
+export const entriesOfTournamentsQuery = {
+  collection: 'scheduleEntries',
+  filters: { tournamentIds: ['tournamentId', 'in'] },
+};

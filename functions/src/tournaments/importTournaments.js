@@ -15,11 +15,7 @@ export async function importTournaments(context, acceptedRows, onProgress) {
   const tournaments = acceptedRows.map(({ fields }) =>
     createTournamentDocument({ ...fields, id: getImportedId(fields.externalRef) }),
   );
-  let processedCount = 0;
-  const results = await upsertTournaments(context, tournaments, async (batchResults) => {
-    processedCount += batchResults.length;
-    onProgress?.(processedCount);
-  });
+  const results = await upsertTournaments(context, tournaments, onProgress);
 
   const getRefs = (expectedOutcome) =>
     new Set(

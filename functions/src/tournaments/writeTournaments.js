@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { splitIntoChunks } from '../../domain/collections.js';
 import { getDocuments } from '../shared/documents.js';
 import { getShardId, prepareShardWrite } from './saveTournament.js';
+import { syncSchedules } from './syncSchedules.js';
 
 const TRANSACTION_SIZE = 400;
 const CONCURRENT_SHARD_COUNT = 4;
@@ -38,41 +39,49 @@ function getOutcome(tournament, storedTournament) {
   return isDeepStrictEqual(storedTournament, tournament) ? 'unchanged' : 'updated';
 }
 
+const selectTournaments = (results, outcomes) =>
+  results.filter(({ outcome }) => outcomes.includes(outcome)).map(({ tournament }) => tournament);
+
+async function upsertBatch(transaction, context, shardId, batch) {
+  const references = batch.map(({ id }) => context.db.doc(`tournaments/${id}`));
+  const storedTournaments = await getDocuments(transaction, references);
+  const writeShard = await prepareShardWrite(transaction, context, shardId);
+  const results = batch.map((tournament, index) => ({
+    tournament,
+    outcome: getOutcome(tournament, storedTournaments[index]),
+  }));
+  writeShard({ savedTournaments: selectTournaments(results, ['created', 'updated']) });
+  return results;
+}
+
 /**
- * Upserts many tournaments and their catalog entries, one shard to a transaction. After each one,
- * awaits `onBatch(results)`; a result is `{ tournament, outcome }`. Resolves with every result.
+ * Upserts many tournaments with their catalog and schedule entries, and resolves a
+ * `{ tournament, outcome }` for each. `onProgress(processedCount)` follows each transaction.
  */
-export async function upsertTournaments(context, tournaments, onBatch) {
-  const { db } = context;
+export async function upsertTournaments(context, tournaments, onProgress) {
   const allResults = [];
   await processByShard(tournaments, async (shardId, batch) => {
-    const results = await db.runTransaction(async (transaction) => {
-      const references = batch.map(({ id }) => db.doc(`tournaments/${id}`));
-      const storedTournaments = await getDocuments(transaction, references);
-      const writeShard = await prepareShardWrite(transaction, context, shardId);
-      const batchResults = batch.map((tournament, index) => ({
-        tournament,
-        outcome: getOutcome(tournament, storedTournaments[index]),
-      }));
-      writeShard({
-        savedTournaments: batchResults
-          .filter(({ outcome }) => outcome === 'created' || outcome === 'updated')
-          .map(({ tournament }) => tournament),
-      });
-      return batchResults;
-    });
+    const results = await context.db.runTransaction((transaction) =>
+      upsertBatch(transaction, context, shardId, batch),
+    );
+    // Unchanged ones too, since an earlier run may have stopped between the two steps.
+    await syncSchedules(context, selectTournaments(results, ['updated', 'unchanged']));
     allResults.push(...results);
-    await onBatch?.(results);
+    onProgress?.(allResults.length);
   });
   return allResults;
 }
 
-/** Deletes many tournaments and their catalog entries. */
+/** Deletes many tournaments and their catalog entries. Schedules show them as cancelled. */
 export function deleteTournaments(context, tournaments) {
-  return processByShard(tournaments, (shardId, batch) =>
-    context.db.runTransaction(async (transaction) => {
+  return processByShard(tournaments, async (shardId, batch) => {
+    await syncSchedules(
+      context,
+      batch.map((tournament) => ({ ...tournament, status: 'cancelled' })),
+    );
+    await context.db.runTransaction(async (transaction) => {
       const writeShard = await prepareShardWrite(transaction, context, shardId);
       writeShard({ removedIds: batch.map(({ id }) => id) });
-    }),
-  );
+    });
+  });
 }

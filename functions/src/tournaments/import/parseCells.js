@@ -10,7 +10,7 @@ import {
   TOURNAMENT_STATUSES,
   TOURNAMENT_TYPES,
 } from '../../../domain/tournaments/constants.js';
-import { parseDate } from './dateOrder.js';
+import { parseDate } from './parseDate.js';
 
 /** Ignores case, accents, spaces and punctuation. */
 export function normalizeKeyword(text) {
@@ -70,7 +70,7 @@ function parseTime(text = '') {
 
 function parseDegrees(text) {
   const decimalText = text.replace(',', '.').replace('−', '-');
-  return /^[-+]?\d+(\.\d+)?$/.test(decimalText) ? Number(decimalText) : NaN;
+  return /^[-+]?\d+(\.\d+)?(e[-+]?\d+)?$/i.test(decimalText) ? Number(decimalText) : NaN;
 }
 
 const joinLines = (text) => text.replace(/\s+/g, ' ');

@@ -6,7 +6,7 @@ import {
   TOURNAMENT_STATUSES,
 } from '../../../domain/tournaments/constants.js';
 import { tournamentSchema } from '../../../domain/tournaments/tournamentSchema.js';
-import { inferDateOrder } from './dateOrder.js';
+import { inferDateOrder } from './parseDate.js';
 import { parseCells } from './parseCells.js';
 import { readTable } from './readTable.js';
 

@@ -23,15 +23,18 @@ const OPTIONAL_COLUMNS = ['level', 'startTime', 'registrationInfo', 'registratio
 const COLUMNS_BY_KEYWORD = new Map(
   [...REQUIRED_COLUMNS, ...OPTIONAL_COLUMNS].map((column) => [normalizeKeyword(column), column]),
 );
+const INVISIBLE_CHARACTERS = /(?![\n\t])[\p{Control}\u200b\ufeff]/gu;
 const HEADER_LINE = /^.*external\W?_?ref.*$/im;
 
 const countLineBreaks = (text) => text.split('\n').length - 1;
-const cleanCell = (cell) =>
-  cell
+
+function cleanCell(cell) {
+  return cell
     .normalize()
-    .replace(/[\u200b\ufeff]/g, '')
+    .replace(INVISIBLE_CHARACTERS, '')
     .replace(/\u00a0/g, ' ')
     .trim();
+}
 
 /** Returns the column of each header cell, undefined for an unknown one. */
 function getColumns(headerCells) {

@@ -1,8 +1,9 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from '../../../components';
-import { createStyles, radii, useTheme } from '../../../theme';
+import { radii, useTheme } from '../../../theme';
 
 const TILE_SIZE = 56;
+const COMPACT_TILE_WIDTH = 48;
 const LONG_CATEGORY_LENGTH = 6;
 const APPEARANCES = {
   padel: { icon: 'tennis-ball', fill: 'accentTint', content: 'accentText' },
@@ -10,12 +11,11 @@ const APPEARANCES = {
 };
 const CANCELLED_COLORS = { fill: 'inset', content: 'textSecondary' };
 
-export function CategoryTile({ tournament: { type, category, status } }) {
-  const styles = useStyles();
+export function CategoryTile({ tournament: { type, category, status }, isCompact }) {
   const { colors } = useTheme();
   const { fill, content } = status === 'cancelled' ? CANCELLED_COLORS : APPEARANCES[type];
   return (
-    <View style={[styles.tile, { backgroundColor: colors[fill] }]}>
+    <View style={[styles.tile, isCompact && styles.compact, { backgroundColor: colors[fill] }]}>
       <Icon name={APPEARANCES[type].icon} size={18} color={content} />
       <Text
         variant={category.length < LONG_CATEGORY_LENGTH ? 'label' : 'captionStrong'}
@@ -28,7 +28,7 @@ export function CategoryTile({ tournament: { type, category, status } }) {
   );
 }
 
-const useStyles = createStyles(() => ({
+const styles = StyleSheet.create({
   tile: {
     width: TILE_SIZE,
     height: TILE_SIZE,
@@ -37,4 +37,5 @@ const useStyles = createStyles(() => ({
     gap: 1,
     borderRadius: radii.md,
   },
-}));
+  compact: { width: COMPACT_TILE_WIDTH },
+});

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { EmptyState, PagedList } from '../../../components';
+import { ScheduleButton } from '../../schedule/components/ScheduleButton';
 import { useClubTournaments } from '../hooks/useClubTournaments';
 import { TournamentCard } from './TournamentCard';
 
@@ -12,7 +13,9 @@ export function ClubTournaments({ clubId, header }) {
       items={items}
       header={header}
       skeleton="cards"
-      renderItem={({ item }) => <TournamentCard tournament={item} />}
+      renderItem={({ item }) => (
+        <TournamentCard tournament={item} trailing={<ScheduleButton tournament={item} />} />
+      )}
       empty={
         <EmptyState
           icon="trophy-outline"

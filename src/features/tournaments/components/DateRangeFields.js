@@ -17,7 +17,7 @@ export function DateRangeFields({ value, minimumDate, onChange }) {
   }
 
   return (
-    <Row align="flex-start">
+    <Row wrap align="flex-start">
       {['fromDate', 'toDate'].map((name) => (
         <View key={name} style={styles.field}>
           <DateTimeField
@@ -32,4 +32,4 @@ export function DateRangeFields({ value, minimumDate, onChange }) {
   );
 }
 
-const styles = StyleSheet.create({ field: { flex: 1 } });
+const styles = StyleSheet.create({ field: { flexGrow: 1, flexBasis: 165 } });

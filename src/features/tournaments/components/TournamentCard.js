@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { calculateDistanceKm, getDistanceOrigin } from '@rebond/functions/domain/geo';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Badge, Card, Column, Icon, Row, Text, Touchable } from '../../../components';
 import { joinLabels } from '../../../components/controls/joinLabels';
 import { useFormat } from '../../../i18n/useFormat';
@@ -9,6 +9,8 @@ import { spacing } from '../../../theme';
 import { useCurrentPlayer } from '../../players/hooks/useCurrentPlayer';
 import { useFormatDateRange } from '../hooks/useFormatDateRange';
 import { CategoryTile } from './CategoryTile';
+
+const NARROW_WINDOW_WIDTH = 360;
 
 /**
  * Opens the tournament. `tournament` is a document or a catalog entry, and `trailing` may be a
@@ -20,6 +22,7 @@ export function TournamentCard({ tournament, trailing, origin }) {
   const player = useCurrentPlayer();
   const { formatDistance } = useFormat();
   const formatDateRange = useFormatDateRange();
+  const isCompact = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
 
   const { name, venueText, city, startDate, endDate, startTime } = tournament;
   const venue = venueText.includes(city) ? venueText : `${venueText}, ${city}`;
@@ -28,7 +31,7 @@ export function TournamentCard({ tournament, trailing, origin }) {
   );
   const details = [
     formatDateRange(startDate, endDate),
-    startDate === endDate && startTime,
+    !isCompact && startDate === endDate && startTime,
     t(`tournaments.genders.${tournament.gender}`),
   ].filter(Boolean);
   const cancelledLabel = tournament.status === 'cancelled' && t('tournaments.labels.cancelled');
@@ -50,11 +53,11 @@ export function TournamentCard({ tournament, trailing, origin }) {
           sampleLabel,
         )}
         onPress={() => navigation.push('TournamentDetail', { tournamentId: tournament.id })}
-        style={styles.content}
+        style={[styles.content, isCompact && styles.compactContent]}
       >
-        <CategoryTile tournament={tournament} />
+        <CategoryTile tournament={tournament} isCompact={isCompact} />
         <Column gap={2} style={styles.texts}>
-          <Text variant="bodyStrong" numberOfLines={2}>
+          <Text variant={isCompact ? 'label' : 'bodyStrong'} numberOfLines={2}>
             {name}
           </Text>
           <Text variant="caption" color="textSecondary" numberOfLines={2}>
@@ -75,7 +78,7 @@ export function TournamentCard({ tournament, trailing, origin }) {
           )}
         </Column>
       </Touchable>
-      <Column gap={0} align="center" style={styles.trailing}>
+      <Column gap={0} align="center" style={isCompact ? styles.compactTrailing : styles.trailing}>
         {trailing}
         {Boolean(sampleLabel) && (
           <Text aria-hidden variant="caption" color="textSecondary" allowFontScaling={false}>
@@ -97,6 +100,8 @@ const styles = StyleSheet.create({
     padding: spacing.md,
     paddingRight: spacing.sm,
   },
+  compactContent: { gap: spacing.sm, paddingLeft: spacing.sm, paddingRight: spacing.xs },
+  compactTrailing: { paddingRight: spacing.sm },
   texts: { flex: 1 },
   marker: { marginLeft: -2 },
   badges: { paddingTop: spacing.xs },

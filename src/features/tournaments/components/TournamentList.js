@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { PagedList, SectionLabel } from '../../../components';
 import { useFormat } from '../../../i18n/useFormat';
 import { spacing } from '../../../theme';
+import { ScheduleButton } from '../../schedule/components/ScheduleButton';
 import { createListRows } from './createListRows';
 import { StartedToggle } from './StartedToggle';
 import { TournamentCard } from './TournamentCard';
@@ -54,7 +55,7 @@ export function TournamentList({ list, settings, queryText, ...listProps }) {
         />
       );
     }
-    return <TournamentCard tournament={row} />;
+    return <TournamentCard tournament={row} trailing={<ScheduleButton tournament={row} />} />;
   }
 
   return (

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Header, IconButton, Notice, Screen } from '../../../components';
+import { useCanPublishTournaments } from '../../tournamentEditor/hooks/useCanPublishTournaments';
 import { NoResults } from '../components/NoResults';
 import { RecentSearches } from '../components/RecentSearches';
 import { ResultSummary } from '../components/ResultSummary';
@@ -13,16 +14,24 @@ import { useTournamentList } from '../hooks/useTournamentList';
 function HeaderActions() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const canPublish = useCanPublishTournaments();
   return (
     <>
+      {canPublish && (
+        <IconButton
+          icon="clipboard-edit-outline"
+          label={t('tournamentEditor.mine.title')}
+          onPress={() => navigation.push('MyTournaments')}
+        />
+      )}
       <IconButton
         icon="calendar-month"
-        label={t('tournaments.actions.schedule')}
+        label={t('schedule.title')}
         onPress={() => navigation.push('Schedule')}
       />
       <IconButton
         icon="map-outline"
-        label={t('tournaments.actions.map')}
+        label={t('tournaments.list.openMap')}
         onPress={() => navigation.push('TournamentMap')}
       />
     </>

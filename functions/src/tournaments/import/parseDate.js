@@ -1,3 +1,9 @@
+import { isValid } from 'date-fns/isValid';
+import { lightFormat } from 'date-fns/lightFormat';
+import { enGB } from 'date-fns/locale/en-GB';
+import { fr } from 'date-fns/locale/fr';
+import { parse } from 'date-fns/parse';
+
 export const DATE_ORDERS = ['day-first', 'month-first'];
 
 const MIDNIGHT = String.raw`(?:[ T]0?0:00(?::00(?:\.0+)?)?Z?)?`;
@@ -9,6 +15,12 @@ function formatDate(year, month, day) {
   return `${year.padStart(4, '20')}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
 }
 
+/** Reads "5 mars 2027" and "5 Mar 2027". */
+function parseDateWithMonthName(text) {
+  const date = [fr, enGB].map((locale) => parse(text, 'd MMMM yyyy', 0, { locale })).find(isValid);
+  return date ? lightFormat(date, 'yyyy-MM-dd') : text;
+}
+
 /** Returns `text` as `YYYY-MM-DD`, or unchanged when it is in no known format. */
 export function parseDate(text, dateOrder) {
   const yearFirstMatch = YEAR_FIRST_DATE.exec(text);
@@ -17,7 +29,7 @@ export function parseDate(text, dateOrder) {
   }
   const yearLastMatch = YEAR_LAST_DATE.exec(text);
   if (!yearLastMatch) {
-    return text;
+    return parseDateWithMonthName(text);
   }
   const [, first, , second, year] = yearLastMatch;
   return dateOrder === 'day-first'
