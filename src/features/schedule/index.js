@@ -1,1 +1,7 @@
-export const scheduleFeature = { routes: [] };
+import { ReminderTask } from './components/ReminderTask';
+import { ScheduleScreen } from './screens/ScheduleScreen';
+
+export const scheduleFeature = {
+  routes: [{ name: 'Schedule', component: ScheduleScreen, path: 'schedule' }],
+  BackgroundTask: ReminderTask,
+};

@@ -1,1 +1,11 @@
-export const tournamentDetailFeature = { routes: [] };
+import { TournamentDetailScreen } from './screens/TournamentDetailScreen';
+
+export const tournamentDetailFeature = {
+  routes: [
+    {
+      name: 'TournamentDetail',
+      component: TournamentDetailScreen,
+      path: 'tournaments/:tournamentId',
+    },
+  ],
+};

@@ -1,1 +1,5 @@
-export const tournamentMapFeature = { routes: [] };
+import { TournamentMapScreen } from './screens/TournamentMapScreen';
+
+export const tournamentMapFeature = {
+  routes: [{ name: 'TournamentMap', component: TournamentMapScreen, path: 'map' }],
+};

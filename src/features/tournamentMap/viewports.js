@@ -4,6 +4,8 @@ const KM_PER_LAT_DEGREE = 111.2;
 const METROPOLITAN_REGION_RADIUS_KM = 150;
 const REGION_RADII_KM = { Corse: 80, Guyane: 150, 'Île-de-France': 60, Mayotte: 25 };
 const ISLAND_RADIUS_KM = 40;
+const UNLIMITED_RADIUS_KM = 130;
+const CIRCLE_MARGIN = 1.12;
 
 /** The width of the world at zoom 0, in points. */
 export const TILE_SIZE = 256;
@@ -42,4 +44,16 @@ export function isInViewport({ lat, lng }, viewport) {
 /** Returns the fractional zoom level of a map that is `width` points wide. */
 export function getZoom({ lngDelta }, width) {
   return Math.log2((360 * width) / (TILE_SIZE * lngDelta));
+}
+
+/** Shows the radius around the player's `position`, or their region without one. */
+export function createHomeViewport({ position, radiusKm, region }) {
+  return position
+    ? createViewport(position, radiusKm ? radiusKm * CIRCLE_MARGIN : UNLIMITED_RADIUS_KM)
+    : createRegionViewport(region);
+}
+
+/** Moves `viewport` so that a position appears above its center, clear of a sheet. */
+export function raisePosition({ lat, lng }, viewport) {
+  return { ...viewport, lat: lat - viewport.latDelta / 8, lng };
 }

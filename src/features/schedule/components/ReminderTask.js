@@ -1,0 +1,6 @@
+import { useLocalReminders } from '../hooks/useLocalReminders';
+
+export function ReminderTask() {
+  useLocalReminders();
+  return null;
+}

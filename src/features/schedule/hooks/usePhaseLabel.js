@@ -1,0 +1,10 @@
+import { getPhase } from '@rebond/functions/domain/schedule/phase';
+import { useTranslation } from 'react-i18next';
+import { useCurrentTime } from '../../../utils/useCurrentTime';
+
+/** "Starts in 5 days", "In progress", "Cancelled". */
+export function usePhaseLabel(tournament) {
+  const { t } = useTranslation();
+  const { name, dayCount } = getPhase(tournament, useCurrentTime());
+  return t(`schedule.phases.${name}`, { count: dayCount });
+}

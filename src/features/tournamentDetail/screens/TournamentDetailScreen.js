@@ -1,0 +1,114 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { isSchedulable } from '@rebond/functions/domain/schedule/entries';
+import { resolveReminder } from '@rebond/functions/domain/schedule/reminders';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Button,
+  Column,
+  EmptyState,
+  Header,
+  Notice,
+  QueryState,
+  Screen,
+  SectionLabel,
+  StatStrip,
+} from '../../../components';
+import { useCurrentTime } from '../../../utils/useCurrentTime';
+import { ReminderSection } from '../../schedule/components/ReminderSection';
+import { useCalendarExport } from '../../schedule/hooks/useCalendarExport';
+import { MapPreview } from '../../tournamentMap/components/MapPreview';
+import { DetailFooter } from '../components/DetailFooter';
+import { FactsCard } from '../components/FactsCard';
+import { RegistrationSection } from '../components/RegistrationSection';
+import { TournamentHero } from '../components/TournamentHero';
+import { useTournamentQuery } from '../hooks/useTournamentQuery';
+
+function ClosedNotice({ tournament }) {
+  const { t } = useTranslation();
+  return tournament.status === 'cancelled' ? (
+    <Notice tone="error" icon="cancel" message={t('tournamentDetail.notices.cancelled')} />
+  ) : (
+    <Notice icon="flag-checkered" message={t('tournamentDetail.notices.past')} />
+  );
+}
+
+function TournamentDetail({ tournament }) {
+  const { t } = useTranslation();
+  const currentTime = useCurrentTime();
+  const exportToCalendar = useCalendarExport();
+  const [preferredReminder, setPreferredReminder] = useState('day');
+  const isOpen = isSchedulable(tournament, currentTime);
+
+  return (
+    <Screen
+      isScrollable
+      header={<TournamentHero tournament={tournament} />}
+      footer={<DetailFooter tournament={tournament} isOpen={isOpen} reminder={preferredReminder} />}
+    >
+      {!isOpen && <ClosedNotice tournament={tournament} />}
+      <StatStrip
+        items={[
+          {
+            label: t('tournamentDetail.level'),
+            value: t(`tournaments.levels.${tournament.level}`),
+          },
+          {
+            label: t('tournamentDetail.surface'),
+            value: t(`tournaments.surfaces.${tournament.surface}`),
+          },
+          { label: t('tournamentDetail.federation'), value: tournament.federation },
+        ]}
+      />
+      <FactsCard tournament={tournament} />
+      {tournament.isSample && <Notice message={t('tournamentDetail.notices.sample')} />}
+      {isOpen && (
+        <>
+          <ReminderSection
+            tournament={tournament}
+            draftReminder={resolveReminder(tournament, preferredReminder, currentTime)}
+            onChangeDraftReminder={setPreferredReminder}
+          />
+          <RegistrationSection tournament={tournament} />
+        </>
+      )}
+      <Column>
+        <SectionLabel title={t('tournamentDetail.location')} />
+        <MapPreview position={tournament} />
+      </Column>
+      {isOpen && (
+        <Button
+          label={t('schedule.exportToCalendar')}
+          icon="calendar-export"
+          variant="ghost"
+          onPress={() => exportToCalendar(tournament)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function TournamentDetailScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const query = useTournamentQuery(useRoute().params?.tournamentId);
+
+  if (query.data) {
+    return <TournamentDetail tournament={query.data} />;
+  }
+  return (
+    <Screen isScrollable header={<Header title={t('tournamentDetail.title')} />}>
+      <QueryState query={query} skeleton="detail">
+        {() => (
+          <EmptyState
+            icon="trophy-broken"
+            title={t('tournamentDetail.removed.title')}
+            message={t('tournamentDetail.removed.message')}
+            actionLabel={t('tournamentDetail.findOthers')}
+            onAction={() => navigation.popTo('Tabs', { screen: 'Tournaments' })}
+          />
+        )}
+      </QueryState>
+    </Screen>
+  );
+}
