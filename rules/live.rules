@@ -1,0 +1,75 @@
+// The `startLiveSession` command creates a session. Its host then writes it directly.
+match /liveSessions/{matchId} {
+  // Every write names its broadcast, so a phone that another one has replaced is refused.
+  function isCurrentBroadcast() {
+    return isActiveOwner(resource.data.hostId) && isUnchanged('broadcastId');
+  }
+
+  function isLiveOrTimedOut() {
+    return resource.data.state == 'live' || resource.data.endReason == 'timeout';
+  }
+
+  function isGameCount(value) {
+    return value is int && isNumberBetween(value, 0, 7);
+  }
+
+  function isSetOrAbsent(sets, index) {
+    return sets.size() <= index || (
+      sets[index].keys().hasOnly(['a', 'b']) && isGameCount(sets[index].a) && isGameCount(sets[index].b)
+    );
+  }
+
+  // A delayed write has an older revision, and a replay changes no point.
+  function isValidScore(session) {
+    return session.revision is int
+      && (session.revision > resource.data.revision
+        || (isUnchanged('revision') && isUnchanged('pointLog')))
+      && isText(session.pointLog, 0, 1000) && session.pointLog.matches('[AB]*')
+      && isGameCount(session.scoreA) && isGameCount(session.scoreB)
+      && session.currentSet in [1, 2, 3]
+      && session.setScores is list && session.setScores.size() <= 3
+      && isSetOrAbsent(session.setScores, 0)
+      && isSetOrAbsent(session.setScores, 1)
+      && isSetOrAbsent(session.setScores, 2);
+  }
+
+  function isEndedByHost(session) {
+    return session.state == 'ended' && session.endReason == 'host' && session.endedAt == request.time;
+  }
+
+  function isScoreUpdate(session) {
+    let scoreKeys = ['revision', 'pointLog', 'scoreA', 'scoreB', 'currentSet', 'setScores'];
+    return (changesOnly(scoreKeys)
+        || (changesOnly(scoreKeys.concat(['state', 'endReason', 'endedAt'])) && isEndedByHost(session)))
+      && isValidScore(session);
+  }
+
+  function isBeingPlayed(hostedMatch) {
+    return hostedMatch.state in ['ready', 'in_progress'] && request.auth.uid in hostedMatch.playerIds;
+  }
+
+  // A heartbeat also reopens a session that timed out.
+  function isHeartbeat(session) {
+    return changesOnly(['heartbeatAt', 'hasVideo', 'state', 'endReason', 'endedAt'])
+      && session.heartbeatAt == request.time && session.hasVideo is bool
+      && session.state == 'live' && session.endReason == null && session.endedAt == null
+      && isBeingPlayed(getData('matches', matchId));
+  }
+
+  allow read: if isSignedIn();
+  allow update: if isCurrentBroadcast() && isLiveOrTimedOut()
+    && (isScoreUpdate(request.resource.data) || isHeartbeat(request.resource.data));
+
+  match /counters/viewers {
+    allow get: if isSignedIn();
+  }
+}
+
+// These rules do not read the session, so a viewer's write never waits for the host's.
+match /liveViewers/{userId} {
+  allow create, update: if isActiveOwner(userId)
+    && hasExactKeys(['matchId', 'seenAt'])
+    && isId(request.resource.data.matchId)
+    && request.resource.data.seenAt == request.time;
+  allow delete: if isActiveOwner(userId);
+}

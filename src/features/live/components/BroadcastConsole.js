@@ -1,0 +1,77 @@
+import { canAddPoint } from '@rebond/functions/domain/live/broadcast';
+import { getSessionScore } from '@rebond/functions/domain/live/session';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useIsOnline } from '../../../api/useIsOnline';
+import { Button } from '../../../components';
+import { createStyles, MIN_TOUCH_SIZE } from '../../../theme';
+import { useHeartbeat } from '../hooks/useHeartbeat';
+import { useKeepAwake } from '../hooks/useKeepAwake';
+import { useLiveStream } from '../hooks/useLiveStream';
+import { useScoreControls } from '../hooks/useScoreControls';
+import { useTeamNames } from '../hooks/useTeamNames';
+import { CameraButton } from './CameraButton';
+import { LargeScore } from './LargeScore';
+import { LiveStage } from './LiveStage';
+import { LiveStatus } from './LiveStatus';
+import { PointKeys } from './PointKeys';
+import { ScoreOverlay } from './ScoreOverlay';
+import { StageNotice } from './StageNotice';
+
+/** The host's screen while live. It draws the phone's copy of the score, so keys answer at once. */
+export function BroadcastConsole({ broadcast, camera }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isOnline = useIsOnline();
+  const teamNames = useTeamNames(broadcast);
+  const { scorePoint, undoLastPoint, confirmEnd } = useScoreControls(broadcast);
+  const { channelName, matchId, startedAt, pointLog } = broadcast;
+  const { VideoView, isReconnecting } = useLiveStream('publish', channelName, camera.hasVideo);
+  useHeartbeat(broadcast, camera.hasVideo);
+  useKeepAwake();
+  const score = getSessionScore(broadcast);
+
+  return (
+    <LiveStage
+      video={VideoView && <VideoView style={StyleSheet.absoluteFill} facing={camera.facing} />}
+      header={
+        <>
+          <LiveStatus matchId={matchId} startedAt={startedAt} />
+          <CameraButton camera={camera} />
+          <Button size="small" variant="danger" label={t('live.end.action')} onPress={confirmEnd} />
+        </>
+      }
+      notice={
+        isOnline ? (
+          isReconnecting && <StageNotice icon="video-off" message={t('live.reconnecting')} />
+        ) : (
+          <StageNotice icon="wifi-off" message={t('live.broadcaster.offline')} />
+        )
+      }
+      overlay={<ScoreOverlay score={score} teamNames={teamNames} />}
+      controls={
+        <>
+          {canAddPoint(broadcast) ? (
+            <PointKeys teamNames={teamNames} onPoint={scorePoint} />
+          ) : (
+            <Button icon="flag-checkered" label={t('live.end.confirm')} onPress={confirmEnd} />
+          )}
+          <Button
+            variant="dashed"
+            icon="undo"
+            label={t('live.broadcaster.undo')}
+            disabled={pointLog === ''}
+            onPress={undoLastPoint}
+            style={styles.undo}
+          />
+        </>
+      }
+    >
+      {!VideoView && <LargeScore score={score} teamNames={teamNames} />}
+    </LiveStage>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  undo: { minHeight: MIN_TOUCH_SIZE, backgroundColor: colors.mediaOverlay },
+}));

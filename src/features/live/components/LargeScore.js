@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Column, Row, Text } from '../../../components';
+import { createStyles, radii, spacing } from '../../../theme';
+import { useStageLayout } from '../hooks/useStageLayout';
+import { StageMessage } from './StageMessage';
+
+/** Takes the place of the video. Screen readers skip its points, which the ribbon also has. */
+export function LargeScore({ score, teamNames }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { isCompact } = useStageLayout();
+
+  if (score.winner) {
+    const message = t('live.summary.won.message', { team: teamNames[score.winner] });
+    return <StageMessage icon="trophy" title={t('live.summary.won.title')} message={message} />;
+  }
+  return (
+    <Column aria-hidden gap={spacing.md} style={styles.board}>
+      {!isCompact && (
+        <Text variant="overline" color="accent" align="center">
+          {t('live.score.setNumber', { number: score.currentSet })}
+        </Text>
+      )}
+      <Row gap={spacing.md}>
+        {Object.entries({ A: score.points.a, B: score.points.b }).map(([team, points]) => (
+          <View key={team} style={[styles.tile, isCompact && styles.compactTile]}>
+            <Text
+              variant="display"
+              align="center"
+              allowFontScaling={false}
+              style={!isCompact && styles.points}
+            >
+              {points === 'AD' ? t('live.score.advantage') : points}
+            </Text>
+            <Text variant="label" color="onMediaSecondary" align="center" numberOfLines={1}>
+              {teamNames[team]}
+            </Text>
+          </View>
+        ))}
+      </Row>
+    </Column>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  board: { width: '100%', maxWidth: 480, alignSelf: 'center' },
+  tile: {
+    flex: 1,
+    paddingVertical: spacing.lg,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.lg,
+    borderWidth: 1,
+    borderColor: colors.mediaTrack,
+    backgroundColor: colors.mediaOverlay,
+  },
+  compactTile: { paddingVertical: spacing.xs },
+  points: { fontSize: 88, lineHeight: 104 },
+}));

@@ -1,0 +1,37 @@
+import { SECOND_MS } from '@rebond/functions/domain/time';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Badge, Row } from '../../../components';
+import { useFormat } from '../../../i18n/useFormat';
+import { spacing } from '../../../theme';
+import { useCurrentTime } from '../../../utils/useCurrentTime';
+import { useViewerCount } from '../hooks/useViewerCount';
+
+/** "4:05", or "1:04:05" after the first hour. */
+function formatElapsedTime(durationMs) {
+  const secondCount = Math.max(0, Math.floor(durationMs / SECOND_MS));
+  const minuteCount = Math.floor(secondCount / 60);
+  const pad = (count) => String(count % 60).padStart(2, '0');
+  return minuteCount < 60
+    ? `${minuteCount}:${pad(secondCount)}`
+    : `${Math.floor(minuteCount / 60)}:${pad(minuteCount)}:${pad(secondCount)}`;
+}
+
+/** The elapsed time and the viewer count. A viewer sets `minViewerCount` to count themselves. */
+export function LiveStatus({ matchId, startedAt, minViewerCount = 0 }) {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormat();
+  const elapsedTime = formatElapsedTime(useCurrentTime(SECOND_MS) - startedAt);
+  const viewerCount = Math.max(minViewerCount, useViewerCount(matchId));
+
+  return (
+    <Row wrap gap={spacing.xs} style={styles.status}>
+      <Badge tone="live" label={`${t('live.badge')} ${elapsedTime}`} />
+      <View accessible role="img" aria-label={t('live.viewerCount', { count: viewerCount })}>
+        <Badge tone="onMedia" icon="eye" label={formatNumber(viewerCount)} />
+      </View>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ status: { flex: 1 } });

@@ -1,0 +1,21 @@
+import { idSchema } from '@rebond/functions/domain/schemas';
+import { useQuery } from '@tanstack/react-query';
+import { useAccount } from '../../../api/AccountProvider';
+import { createLiveQueryOptions } from '../../../api/liveQueries';
+import { watchSession } from '../api/liveSessions';
+import { liveKeys } from './liveKeys';
+
+/** Follows the session of a match. `data` is null without one, or without a valid `matchId`. */
+export function useSessionQuery(matchId) {
+  const { firebase } = useAccount();
+  const isValidId = idSchema.required().isValidSync(matchId);
+  const query = useQuery(
+    createLiveQueryOptions({
+      queryKey: liveKeys.session(matchId),
+      watch: watchSession(firebase, matchId),
+      enabled: isValidId,
+      meta: { isTransient: true },
+    }),
+  );
+  return isValidId ? query : { data: null };
+}

@@ -1,0 +1,8 @@
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+
+const COMPACT_HEIGHT = 640;
+
+export function useStageLayout() {
+  const { width, height } = useSafeAreaFrame();
+  return { isLandscape: width > height, isCompact: height < COMPACT_HEIGHT };
+}
