@@ -11,14 +11,12 @@ const SIZES = {
   small: {
     avatarSize: 28,
     nameVariants: { strong: 'label', dimmed: 'bodySmall' },
-    nameLineCount: 1,
     gamesVariant: 'subheading',
-    gamesWidth: 24,
+    gamesWidth: 20,
   },
   large: {
     avatarSize: 36,
     nameVariants: { strong: 'bodyStrong', dimmed: 'body' },
-    nameLineCount: 2,
     gamesVariant: 'largeTitle',
     gamesWidth: 28,
   },
@@ -28,7 +26,7 @@ function TeamRow({ team, userIds, sets, winner, size }) {
   const { t } = useTranslation();
   const players = usePlayers(userIds);
   const teamName = useTeamName()(players);
-  const { avatarSize, nameVariants, nameLineCount, gamesVariant, gamesWidth } = SIZES[size];
+  const { avatarSize, nameVariants, gamesVariant, gamesWidth } = SIZES[size];
   const isDimmed = winner ? winner !== team : !userIds.some(Boolean);
   const games = sets.map(({ a, b }) => (team === 'A' ? a : b));
   const label = [teamName, winner === team && t('matches.winners'), ...games.map(String)];
@@ -40,7 +38,7 @@ function TeamRow({ team, userIds, sets, winner, size }) {
         <Text
           variant={isDimmed ? nameVariants.dimmed : nameVariants.strong}
           color={isDimmed ? 'textSecondary' : 'text'}
-          numberOfLines={nameLineCount}
+          numberOfLines={2}
         >
           {teamName}
         </Text>

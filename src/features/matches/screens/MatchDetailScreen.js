@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { useAccount } from '../../../api/AccountProvider';
 import { Button, Card, Row, Screen } from '../../../components';
 import { spacing } from '../../../theme';
+import { MatchLiveCard } from '../../live/components/MatchLiveCard';
 import { DisputeSheet } from '../components/detail/DisputeSheet';
 import { getFooterButtons } from '../components/detail/getFooterButtons';
 import { MatchHeader } from '../components/detail/MatchHeader';
@@ -60,6 +61,7 @@ function MatchDetail({ match, queuedEntry }) {
         <Scoreboard {...match} sets={sets} winner={getMatchWinner(sets)} size="large" />
       </Card>
       <MatchNotices match={match} queuedEntry={queuedEntry} actions={actions} />
+      <MatchLiveCard match={match} />
       {!isCancelled && <PointsCard match={{ ...match, winner: getMatchWinner(sets) }} />}
       {!isCancelled && <ParticipantList match={match} actions={actions} />}
       <DisputeSheet
