@@ -11,7 +11,7 @@ export const REPORT_TARGETS = {
   user: { collection: 'users', textField: 'displayName', userField: 'id' },
   club: { collection: 'clubs', textField: 'name' },
   tournament: { collection: 'tournaments', textField: 'name', userField: 'organizerId' },
-  liveSession: { collection: 'liveSessions', textField: 'state', userField: 'hostId' },
+  liveSession: { collection: 'liveSessions', textField: 'venueText', userField: 'hostId' },
 };
 
 export const reportSchema = object({

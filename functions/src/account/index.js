@@ -1,1 +1,7 @@
-export const account = {};
+import { deleteAccount, finishAccountDeletions } from './deleteAccount.js';
+import { exportData } from './exportData.js';
+
+export const account = {
+  commands: { deleteAccount, exportData },
+  jobs: { finishAccountDeletions },
+};

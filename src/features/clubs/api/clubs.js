@@ -1,9 +1,13 @@
-import { clubSearchQuery } from '@rebond/functions/domain/queries/clubs';
-import { fetchDocument, fetchDocuments } from '../../../api/firestore';
+import { clubSearchQuery, nearbyClubsQuery } from '@rebond/functions/domain/queries/clubs';
+import { idSchema } from '@rebond/functions/domain/schemas';
+import { callCommand } from '../../../api/callCommand';
+import { fetchNearestPage } from '../../../api/fetchNearestPage';
+import { fetchDocument, fetchDocuments, updateDocument } from '../../../api/firestore';
 import { searchByName } from '../../../api/searchByName';
 
-export function fetchClub(firebase, clubId) {
-  return fetchDocument(firebase, `clubs/${clubId}`);
+/** Resolves null for a missing club, and for the malformed id of a link. */
+export async function fetchClub(firebase, clubId) {
+  return idSchema.isValidSync(clubId) ? fetchDocument(firebase, `clubs/${clubId}`) : null;
 }
 
 /** An empty `queryText` lists the clubs of `region`. */
@@ -12,4 +16,16 @@ export function searchClubs(firebase, { queryText, region }) {
   return queryText === ''
     ? fetchDocuments(firebase, clubSearchQuery, parameters)
     : searchByName(firebase, clubSearchQuery, { ...parameters, queryText, nameField: 'name' });
+}
+
+export function fetchNearbyClubsPage(firebase, origin, cursor) {
+  return fetchNearestPage(firebase, nearbyClubsQuery, { isArchived: false }, { origin, cursor });
+}
+
+export function updateClub(firebase, clubId, changes) {
+  return updateDocument(firebase, `clubs/${clubId}`, changes);
+}
+
+export function callClubCommand(firebase, command, input = {}) {
+  return callCommand(firebase, 'clubs', command, input);
 }

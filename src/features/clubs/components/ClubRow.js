@@ -1,9 +1,10 @@
-import { Avatar, ListRow } from '../../../components';
+import { ListRow } from '../../../components';
+import { ClubLogo } from './ClubLogo';
 
 export function ClubRow({ club, subtitle = club.address, ...rowProps }) {
   return (
     <ListRow
-      leading={<Avatar name={club.name} seed={club.id} uri={club.logoUrl} size={44} />}
+      leading={<ClubLogo club={club} size={44} />}
       title={club.name}
       subtitle={subtitle}
       {...rowProps}

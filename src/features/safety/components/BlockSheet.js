@@ -17,10 +17,6 @@ export function BlockSheet({ isVisible, onClose, userId }) {
   const getPlayerName = usePlayerName();
   const player = usePlayer(userId);
   const { mutate, isPending } = useBlockMutation();
-  const facts = Object.entries(EFFECT_ICONS).map(([name, icon]) => ({
-    icon,
-    text: t(`safety.block.effects.${name}`),
-  }));
 
   return (
     <Sheet
@@ -37,7 +33,7 @@ export function BlockSheet({ isVisible, onClose, userId }) {
       }
     >
       <Card tone="inset">
-        <FactList facts={facts} />
+        <FactList textKey="safety.block.effects" icons={EFFECT_ICONS} />
       </Card>
     </Sheet>
   );

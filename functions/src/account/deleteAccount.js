@@ -1,0 +1,82 @@
+import { logger } from 'firebase-functions/logger';
+import { object } from 'yup';
+import { deletedUsersQuery, pendingDeletionsQuery } from '../../domain/queries/account.js';
+import { MINUTE_MS } from '../../domain/time.js';
+import { encodeTimes } from '../../domain/timeFields.js';
+import { removeMedia } from '../feed/removeMedia.js';
+import { readPlayer } from '../safety/readPlayer.js';
+import { getDocument, processEachDocument } from '../shared/documents.js';
+import { erasePlayerData } from './erasePlayerData.js';
+import { readAuthUser } from './readAuthUser.js';
+
+// Longer than the timeout of a callable, so every request that began before a deletion has ended.
+const SETTLING_DELAY_MS = 2 * MINUTE_MS;
+const SECOND_PASS_MAX_AGE_MS = 10 * MINUTE_MS;
+
+const getDeletionReference = (db, userId) => db.doc(`accountDeletions/${userId}`);
+
+/** From this commit on, the rules and the commands refuse the account's tokens. */
+function startDeletion({ db, currentTime }, userId) {
+  const userReference = db.doc(`users/${userId}`);
+  return db.runTransaction(async (transaction) => {
+    const user = await getDocument(transaction, userReference);
+    if (!user?.deletedAt) {
+      transaction.set(userReference, encodeTimes({ deletedAt: currentTime }));
+      transaction.set(
+        getDeletionReference(db, userId),
+        encodeTimes({ avatarUrl: user?.avatarUrl ?? null, createdAt: currentTime }),
+      );
+    }
+  });
+}
+
+async function finishDeletion(context, userId) {
+  const reference = getDeletionReference(context.db, userId);
+  const deletion = await getDocument(context.db, reference);
+  if (!deletion) {
+    return;
+  }
+  if (await readAuthUser(context, userId)) {
+    await context.auth.deleteUser(userId);
+  }
+  await removeMedia(context, deletion.avatarUrl, userId);
+  await erasePlayerData(context, userId);
+  await reference.delete();
+}
+
+/** For an operator: refuses an unknown id, and reports a failure. */
+export async function deletePlayer(context, userId) {
+  await readPlayer(context.db, context, userId);
+  await startDeletion(context, userId);
+  await finishDeletion(context, userId);
+}
+
+export const deleteAccount = {
+  allowsInactiveCaller: true,
+  schema: object({}),
+  async handler(context) {
+    const userId = context.callerId;
+    await startDeletion(context, userId);
+    await finishDeletion(context, userId).catch((error) =>
+      logger.error(`Deletion left to finishAccountDeletions: userId=${userId}`, error),
+    );
+  },
+};
+
+/** Finishes interrupted deletions, and erases what requests in flight wrote during recent ones. */
+export const finishAccountDeletions = {
+  schedule: 'every 5 minutes',
+  async handler(context) {
+    const { db, currentTime } = context;
+    const latestTime = currentTime - SETTLING_DELAY_MS;
+    const earliestTime = currentTime - SECOND_PASS_MAX_AGE_MS;
+
+    await processEachDocument(db, pendingDeletionsQuery, { latestTime }, ({ id }) =>
+      finishDeletion(context, id),
+    );
+    await processEachDocument(db, deletedUsersQuery, { earliestTime, latestTime }, async (user) => {
+      await erasePlayerData(context, user.id);
+      await db.doc(`users/${user.id}`).set(encodeTimes({ deletedAt: user.deletedAt }));
+    });
+  },
+};

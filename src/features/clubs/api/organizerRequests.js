@@ -1,0 +1,5 @@
+import { watchDocument } from '../../../api/firestore';
+
+export function watchOrganizerRequest(firebase, userId) {
+  return watchDocument(firebase, `organizerRequests/${userId}`);
+}
