@@ -5,12 +5,11 @@ import { buildQuery } from '../shared/documents.js';
 export const transferDeviceToken = {
   event: 'written',
   document: 'deviceTokens/{deviceTokenId}',
-  handler({ db }, { token, registeredAt }) {
-    return db.runTransaction(async (transaction) => {
-      const { docs: earlierRegistrations } = await transaction.get(
-        buildQuery(db, earlierRegistrationsQuery, { token, registeredAt }),
-      );
-      earlierRegistrations.forEach((registration) => transaction.delete(registration.ref));
-    });
+  async handler({ db }, registration) {
+    const { docs } = await buildQuery(db, earlierRegistrationsQuery, registration).get();
+    // The precondition keeps a registration that its account has renewed since the read.
+    await Promise.all(
+      docs.map(({ ref, updateTime }) => ref.delete({ lastUpdateTime: updateTime })),
+    );
   },
 };

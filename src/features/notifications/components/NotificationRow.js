@@ -22,7 +22,7 @@ function NotificationPicture({ actor, icon, isRead }) {
     <View>
       <PlayerAvatar player={actor} size={PICTURE_SIZE} />
       <View style={[styles.iconBadge, !isRead && styles.unread]}>
-        <IconCircle icon={icon} tone="solid" size={22} />
+        <IconCircle icon={icon} tone="solid" size={20} />
       </View>
     </View>
   );
@@ -70,7 +70,7 @@ const useStyles = createStyles((colors) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'flex-start',
-    gap: spacing.md,
+    gap: spacing.lg,
     marginHorizontal: -spacing.sm,
     paddingVertical: spacing.md,
     paddingLeft: spacing.sm,
@@ -80,8 +80,8 @@ const useStyles = createStyles((colors) => ({
   unread: { backgroundColor: colors.accentTint },
   iconBadge: {
     position: 'absolute',
-    right: -6,
-    bottom: -6,
+    right: -8,
+    bottom: -8,
     padding: 2,
     borderRadius: radii.pill,
     backgroundColor: colors.background,

@@ -3,6 +3,7 @@ import { isActivePlayer } from '@rebond/functions/domain/profile';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState, PagedList, Skeleton } from '../../../components';
+import { useFormat } from '../../../i18n/useFormat';
 import { spacing } from '../../../theme';
 import { ClubRow } from '../../clubs/components/ClubRow';
 import { useClubQuery } from '../../clubs/hooks/useClubQuery';
@@ -21,6 +22,8 @@ function LoadingRow() {
 }
 
 function FollowPlayerRow({ userId }) {
+  const { t } = useTranslation();
+  const { formatLevel, formatNumber } = useFormat();
   const navigation = useNavigation();
   const isCurrentPlayer = useCurrentPlayer().id === userId;
   const player = usePlayer(userId);
@@ -33,6 +36,10 @@ function FollowPlayerRow({ userId }) {
   return (
     <PlayerRow
       player={player}
+      subtitle={t('profile.follows.summary', {
+        level: formatLevel(player.level),
+        points: formatNumber(player.points),
+      })}
       trailing={!isCurrentPlayer && <FollowButton targetId={userId} />}
       onPress={() => navigation.push('Player', { userId })}
     />

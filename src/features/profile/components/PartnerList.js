@@ -1,10 +1,10 @@
 import { LEVELS } from '@rebond/functions/domain/profile';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, Notice, PagedList, SectionLabel } from '../../../components';
+import { useCurrentPlayer } from '../../players/hooks/useCurrentPlayer';
 import { useLocationActions } from '../hooks/useLocationActions';
 import { usePartners } from '../hooks/usePartners';
 import { useShareProfile } from '../hooks/useShareProfile';
-import { useCurrentPlayer } from '../../players/hooks/useCurrentPlayer';
 import { PartnerCard } from './PartnerCard';
 import { PartnerFilters } from './PartnerFilters';
 
@@ -29,6 +29,7 @@ function NoPartners({ filters, onChangeFilters }) {
 export function PartnerList({ filters, defaultRange, onChangeFilters }) {
   const { t } = useTranslation();
   const { isSharingLocation, shareLocation } = useLocationActions();
+  const { region } = useCurrentPlayer();
   const { query, players } = usePartners(filters);
 
   const header = (
@@ -47,6 +48,7 @@ export function PartnerList({ filters, defaultRange, onChangeFilters }) {
       {players.length > 0 && (
         <SectionLabel
           title={t(isSharingLocation ? 'profile.partners.nearest' : 'profile.partners.mostActive')}
+          trailing={region}
         />
       )}
     </>

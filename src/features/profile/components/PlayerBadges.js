@@ -11,7 +11,7 @@ export function PlayerBadges({ player, isOnMedia, style }) {
         label={t('profile.level', { level: formatLevel(player.level) })}
         tone={isOnMedia ? 'solid' : 'accent'}
       />
-      <Badge label={t(`profile.sides.${player.side}`)} tone={isOnMedia ? 'onMedia' : 'neutral'} />
+      <Badge label={t(`profile.sides.${player.side}`)} />
     </Row>
   );
 }

@@ -1,11 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Column, CourtIllustration, Icon, Row, Text, Touchable } from '../../../components';
 import { createStyles, radii, spacing, useTheme } from '../../../theme';
 import { useClubQuery } from '../../clubs/hooks/useClubQuery';
 import { PlayerAvatar } from '../../players/components/PlayerAvatar';
 import { PlayerBadges } from './PlayerBadges';
+
+const BACKDROP_HEIGHT = 164;
+const MIN_WIDE_WINDOW_WIDTH = 360;
 
 function HomeClubLink({ clubId }) {
   const styles = useStyles();
@@ -33,19 +36,22 @@ function HomeClubLink({ clubId }) {
 export function ProfileCover({ player }) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const isWide = useWindowDimensions().width >= MIN_WIDE_WINDOW_WIDTH;
   return (
     <View style={styles.cover}>
-      <CourtIllustration style={StyleSheet.absoluteFill} />
-      <LinearGradient
-        colors={[colors.transparent, colors.mediaOverlay, colors.mediaBackground]}
-        locations={[0.1, 0.55, 1]}
-        style={StyleSheet.absoluteFill}
-      />
+      <View style={styles.backdrop}>
+        <CourtIllustration style={styles.court} />
+        <LinearGradient
+          colors={[colors.transparent, colors.mediaBackground]}
+          locations={[0.6, 1]}
+          style={StyleSheet.absoluteFill}
+        />
+      </View>
       <HomeClubLink clubId={player.homeClubId} />
-      <Row gap={spacing.md} align="flex-end">
-        <PlayerAvatar player={player} size={84} ring="accent" />
+      <Row gap={spacing.md} align="flex-start">
+        <PlayerAvatar player={player} size={isWide ? 84 : 64} ring="accent" />
         <Column gap={2} style={styles.identity}>
-          <Text role="heading" variant="title" color="onMedia">
+          <Text role="heading" variant={isWide ? 'title' : 'heading'} color="onMedia">
             {player.displayName}
           </Text>
           <Text variant="bodySmall" color="onMediaSecondary">
@@ -61,13 +67,23 @@ export function ProfileCover({ player }) {
 const useStyles = createStyles((colors) => ({
   cover: {
     padding: spacing.lg,
-    paddingTop: 104,
+    paddingTop: BACKDROP_HEIGHT - spacing.xxl,
     borderRadius: radii.lg,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.mediaBackground,
     overflow: 'hidden',
   },
+  backdrop: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    left: 0,
+    height: BACKDROP_HEIGHT,
+    overflow: 'hidden',
+  },
+  // The net stays above the name, in the part that the gradient fades.
+  court: { height: 240, marginTop: -spacing.xl },
   identity: { flex: 1 },
   badges: { marginTop: spacing.xs },
   clubLink: {

@@ -12,7 +12,7 @@ import { PlayerSearchResults } from '../components/PlayerSearchResults';
 export function PartnersScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { level, region } = useCurrentPlayer();
+  const { level } = useCurrentPlayer();
   const defaultRange = getDefaultLevelRange(level);
   const [filters, setFilters] = useState({ ...defaultRange, side: null });
   const [searchText, setSearchText] = useState('');
@@ -26,9 +26,7 @@ export function PartnersScreen() {
   );
 
   return (
-    <Screen
-      header={<Header title={t('profile.partners.title')} subtitle={region} actions={clubsLink} />}
-    >
+    <Screen header={<Header title={t('profile.partners.title')} actions={clubsLink} />}>
       <View style={styles.search}>
         <SearchField
           value={searchText}
