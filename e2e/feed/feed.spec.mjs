@@ -32,7 +32,7 @@ test('scrolling pauses a video and loads the next page', async ({ openApp }) => 
       ...(index === 0 && video),
     })),
   );
-  const app = await openApp(player);
+  const app = await openApp(player, { reducedMotion: 'no-preference' });
   await expect(app.page.locator('video')).toHaveJSProperty('paused', false);
 
   await app.page.mouse.move(200, 500);
@@ -51,7 +51,7 @@ test('a failed upload survives a restart, and its retry posts once', async ({ op
   await fillPhotoPost(app, 'Golden point');
   await app.press('Publish');
   await app.expectText('Post not sent');
-  await app.press('Done');
+  await app.press('Close');
   await app.waitForStoredText('uploadFailed');
 
   await app.updateControls({ mediaStoreMode: 'normal' });

@@ -1,9 +1,12 @@
+import { createLiveSession } from '../../functions/testing/liveSessions.js';
+import { createMatch } from '../../functions/testing/matches.js';
 import { createPlayer } from '../../functions/testing/players.js';
+import { createPost } from '../../functions/testing/posts.js';
 import { getDemoAccount } from '../support/scenes.mjs';
-import { fillPhotoPost } from './actions.mjs';
+import { createFollower, fillPhotoPost } from './actions.mjs';
 
-async function openHome(openApp, options) {
-  const app = await openApp(getDemoAccount('camille'), options);
+async function openHome(openApp) {
+  const app = await openApp(getDemoAccount('camille'));
   await app.getByRole('article').first().waitFor();
   return app;
 }
@@ -22,12 +25,25 @@ async function openCamera(openApp, controls) {
 }
 
 export const scenes = {
-  home: (openApp) => openHome(openApp),
+  home: openHome,
   async 'home-posts'(openApp) {
     const app = await openHome(openApp);
     await app.page.mouse.move(200, 500);
     await app.page.mouse.wheel(0, 800);
     await app.getButton(app.t('feed.media.open.video')).waitFor();
+    return app;
+  },
+  async 'home-live-and-new-posts'(openApp) {
+    const names = ['Nora Faure', 'Théo Girard', 'Manon Blanc', 'Lucas Perrin'];
+    const players = await Promise.all(names.map((displayName) => createPlayer({ displayName })));
+    const [{ id: uploaderId }] = players;
+    await createLiveSession(await createMatch({ players, state: 'ready' }));
+    const { id: matchId } = await createMatch({ players, state: 'validated' });
+    await createPost({ uploaderId, matchId, caption: 'On n’a rien lâché.' });
+    const app = await openApp(await createFollower(players));
+    await app.getByRole('article').waitFor();
+    await createPost({ uploaderId });
+    await app.getButton(app.t('feed.newPosts')).waitFor();
     return app;
   },
   async 'home-empty'(openApp) {

@@ -1,17 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button, CourtIllustration, EmptyState } from '../../../components';
 import { radii, spacing } from '../../../theme';
+
+const MIN_HEIGHT_FOR_ILLUSTRATION = 640;
 
 export function EmptyFeed() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const hasIllustration = useWindowDimensions().height >= MIN_HEIGHT_FOR_ILLUSTRATION;
 
   return (
     <View>
       <EmptyState
-        illustration={<CourtIllustration style={styles.illustration} />}
+        illustration={hasIllustration && <CourtIllustration style={styles.illustration} />}
         title={t('feed.empty.title')}
         message={t('feed.empty.message')}
         actionLabel={t('feed.empty.findPlayers')}

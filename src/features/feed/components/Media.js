@@ -5,6 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { Column, Icon, Text } from '../../../components';
 import { useServices } from '../../../services/ServicesProvider';
 
+const BACKDROP_BLUR_RADIUS = 30;
+
 /**
  * A photo or a video that fills its parent. `onSettled({ durationSeconds })` is called once it has
  * loaded or failed; `videoProps` go to the `VideoPlayer`.
@@ -31,6 +33,9 @@ export function Media({ uri, mediaType, contentFit = 'cover', onSettled, ...vide
   }
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
+      {mediaType === 'photo' && contentFit === 'contain' && (
+        <Image source={{ uri }} blurRadius={BACKDROP_BLUR_RADIUS} style={styles.backdrop} />
+      )}
       {mediaType === 'video' ? (
         <VideoPlayer
           key={uri}
@@ -54,3 +59,5 @@ export function Media({ uri, mediaType, contentFit = 'cover', onSettled, ...vide
     </View>
   );
 }
+
+const styles = StyleSheet.create({ backdrop: { position: 'absolute', inset: 0, opacity: 0.6 } });

@@ -4,8 +4,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FocusedStatusBar } from '../../../components';
 import { createStyles, GUTTER, spacing, ThemeProvider, useTheme } from '../../../theme';
 
-/** A full-bleed dark screen: `children` fill it, under a `header` and a `footer` on gradients. */
-export function MediaScreen({ header, footer, children }) {
+/** A dark screen that `children` fill, under `header`, `footer` and a non-interactive `center`. */
+export function MediaScreen({ header, center, footer, children }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -19,6 +19,7 @@ export function MediaScreen({ header, footer, children }) {
           <LinearGradient colors={[colors.mediaOverlay, colors.transparent]} style={styles.scrim} />
           {header}
         </View>
+        <View style={styles.center}>{center}</View>
         {Boolean(footer) && (
           <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.lg }]}>
             <LinearGradient
@@ -34,8 +35,15 @@ export function MediaScreen({ header, footer, children }) {
 }
 
 const useStyles = createStyles((colors) => ({
-  screen: { flex: 1, justifyContent: 'space-between', backgroundColor: colors.mediaBackground },
+  screen: { flex: 1, backgroundColor: colors.mediaBackground },
   header: { gap: spacing.sm, padding: GUTTER, pointerEvents: 'box-none' },
+  center: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: GUTTER,
+    pointerEvents: 'none',
+  },
   footer: { gap: spacing.md, padding: GUTTER, pointerEvents: 'box-none' },
   scrim: { position: 'absolute', inset: 0, pointerEvents: 'none' },
 }));

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
-import { Avatar, Icon, Text, Touchable } from '../../../components';
+import { Avatar, Icon, Row, Text, Touchable } from '../../../components';
 import { createStyles, GUTTER, radii, spacing } from '../../../theme';
+import { useFollowedSessions } from '../../live/hooks/useFollowedSessions';
 import { PlayerAvatar } from '../../players/components/PlayerAvatar';
 import { useCurrentPlayer } from '../../players/hooks/useCurrentPlayer';
 import { useAuthor } from '../hooks/useAuthor';
@@ -14,13 +15,22 @@ const AVATAR_SIZE = 62;
 export function StoryBar() {
   const styles = useStyles();
   const { storyGroups } = useStories();
+  const liveSessions = useFollowedSessions();
+  const ownGroup = storyGroups.find(({ isOwn }) => isOwn);
 
   return (
     <FlatList
       horizontal
-      data={storyGroups}
+      data={storyGroups.filter(({ isOwn }) => !isOwn)}
       renderItem={({ item }) => <StoryGroupButton group={item} />}
-      ListHeaderComponent={storyGroups[0]?.isOwn ? null : <AddStoryButton />}
+      ListHeaderComponent={
+        <Row gap={0}>
+          {ownGroup ? <StoryGroupButton group={ownGroup} /> : <AddStoryButton />}
+          {liveSessions.map((session) => (
+            <LiveSessionButton key={session.channelName} session={session} />
+          ))}
+        </Row>
+      }
       showsHorizontalScrollIndicator={false}
       style={styles.list}
       contentContainerStyle={styles.content}
@@ -44,6 +54,33 @@ function AddStoryButton() {
       </View>
       <Text variant="caption" numberOfLines={1}>
         {t('feed.stories.own')}
+      </Text>
+    </Touchable>
+  );
+}
+
+function LiveSessionButton({ session: { hostId, matchId } }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const styles = useStyles();
+  const { name, shortName, avatarProps } = useAuthor({ authorType: 'user', authorId: hostId });
+
+  return (
+    <Touchable
+      label={t('feed.stories.live', { name })}
+      onPress={() => navigation.push('LiveViewer', { matchId })}
+      style={styles.button}
+    >
+      <View>
+        <Avatar {...avatarProps} size={AVATAR_SIZE} ring="live" />
+        <View style={styles.liveMark}>
+          <Text variant="captionStrong" color="onLive" allowFontScaling={false}>
+            {t('feed.stories.liveMark')}
+          </Text>
+        </View>
+      </View>
+      <Text variant="captionStrong" numberOfLines={1}>
+        {shortName}
       </Text>
     </Touchable>
   );
@@ -79,6 +116,16 @@ const useStyles = createStyles((colors) => ({
   list: { marginHorizontal: -GUTTER },
   content: { paddingHorizontal: GUTTER - spacing.xs },
   button: { width: AVATAR_SIZE + spacing.sm, alignItems: 'center', gap: spacing.xs },
+  liveMark: {
+    position: 'absolute',
+    bottom: -spacing.xs,
+    alignSelf: 'center',
+    paddingHorizontal: 6,
+    borderRadius: radii.pill,
+    borderWidth: 2,
+    borderColor: colors.background,
+    backgroundColor: colors.live,
+  },
   plus: {
     position: 'absolute',
     right: -2,

@@ -28,6 +28,7 @@ export function StoryPlayer({ story, authorStories, onNext, onPrevious, onClose 
   const [isHeld, setIsHeld] = useState(false);
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   const isPaused = isStopped || isHeld || !isScreenActive;
+  const isTextStory = !story.mediaUrl && Boolean(story.caption);
   const videoDurationMs = (mediaInfo?.durationSeconds ?? 0) * SECOND_MS;
   const readingDurationMs = BASE_DURATION_MS + story.caption.length * READING_MS_PER_CHARACTER;
 
@@ -85,7 +86,11 @@ export function StoryPlayer({ story, authorStories, onNext, onPrevious, onClose 
 
   return (
     <>
-      <MediaScreen header={header} footer={footer}>
+      <MediaScreen
+        header={header}
+        center={isTextStory && <TextCard caption={story.caption} />}
+        footer={footer}
+      >
         {story.mediaUrl ? (
           <Media
             uri={story.mediaUrl}
@@ -96,7 +101,7 @@ export function StoryPlayer({ story, authorStories, onNext, onPrevious, onClose 
             onEnd={onNext}
           />
         ) : (
-          <TextStory caption={story.caption} />
+          <CourtIllustration palette="night" style={StyleSheet.absoluteFill} />
         )}
         <Row gap={0} align="stretch" style={StyleSheet.absoluteFill}>
           <Touchable
@@ -118,19 +123,14 @@ export function StoryPlayer({ story, authorStories, onNext, onPrevious, onClose 
   );
 }
 
-function TextStory({ caption }) {
+function TextCard({ caption }) {
   const styles = useStyles();
-  const variant = caption.length <= MAX_LARGE_TEXT_LENGTH ? 'largeTitle' : 'bodyStrong';
+  const variant = caption.length <= MAX_LARGE_TEXT_LENGTH ? 'title' : 'label';
   return (
-    <View style={StyleSheet.absoluteFill}>
-      <CourtIllustration palette="night" style={StyleSheet.absoluteFill} />
-      {Boolean(caption) && (
-        <View style={styles.textStory}>
-          <Text variant={variant} align="center">
-            {caption}
-          </Text>
-        </View>
-      )}
+    <View style={styles.textCard}>
+      <Text variant={variant} color="onAccent" align="center" adjustsFontSizeToFit>
+        {caption}
+      </Text>
     </View>
   );
 }
@@ -146,11 +146,10 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.mediaOverlay,
     pointerEvents: 'none',
   },
-  textStory: {
-    flex: 1,
-    justifyContent: 'center',
-    paddingHorizontal: spacing.xxl,
-    paddingVertical: 2 * spacing.huge,
-    backgroundColor: colors.mediaOverlay,
+  textCard: {
+    flexShrink: 1,
+    padding: spacing.lg,
+    borderRadius: radii.lg,
+    backgroundColor: colors.accent,
   },
 }));

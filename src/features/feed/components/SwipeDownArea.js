@@ -1,13 +1,15 @@
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { createStyles } from '../../../theme';
 
 const ACTIVATION_DISTANCE = 16;
 const CLOSE_DISTANCE = 120;
 
 /** Its children follow a downward drag; a long enough one calls `onSwipeDown`. */
 export function SwipeDownArea({ onSwipeDown, children }) {
+  const styles = useStyles();
   const offset = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
 
@@ -23,10 +25,15 @@ export function SwipeDownArea({ onSwipeDown, children }) {
     });
 
   return (
-    <GestureDetector gesture={drag}>
-      <Animated.View style={[styles.area, dragStyle]}>{children}</Animated.View>
-    </GestureDetector>
+    <View style={styles.backdrop}>
+      <GestureDetector gesture={drag}>
+        <Animated.View style={[styles.area, dragStyle]}>{children}</Animated.View>
+      </GestureDetector>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ area: { flex: 1 } });
+const useStyles = createStyles((colors) => ({
+  backdrop: { flex: 1, backgroundColor: colors.mediaBackground },
+  area: { flex: 1 },
+}));

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAccount } from '../../../api/AccountProvider';
 import { Button, Screen } from '../../../components';
 import { spacing } from '../../../theme';
+import { LiveNow } from '../../live/components/LiveNow';
 import { MatchPrompts } from '../../matches/components/MatchPrompts';
 import { DraftCard } from '../components/DraftCard';
 import { EmptyFeed } from '../components/EmptyFeed';
@@ -53,6 +54,7 @@ export function HomeScreen() {
               <DraftCard key={draft.id} draft={draft} />
             ))}
             <MatchPrompts />
+            <LiveNow />
           </>
         }
         empty={<EmptyFeed />}

@@ -1,5 +1,5 @@
-import { buildMatch } from '@rebond/functions/testing/buildMatch';
 import { screen } from '@testing-library/react-native';
+import { buildMatch } from '../../../../functions/testing/buildMatch';
 import { buildPlayer, renderWithProviders } from '../../../testing/renderWithProviders';
 import { matchKeys } from '../../matches/hooks/matchKeys';
 import { buildFeedCache, buildPost, buildStory } from '../testing/feedData';

@@ -27,7 +27,9 @@ export function PostComposerScreen() {
       <Screen
         isScrollable
         header={header}
-        footer={<Button variant="secondary" label={t('common.done')} onPress={navigation.goBack} />}
+        footer={
+          <Button variant="secondary" label={t('common.close')} onPress={navigation.goBack} />
+        }
       >
         {draft && <DraftCard draft={draft} />}
         <EmptyState icon="cloud-upload-outline" message={t('feed.composer.savedMessage')} />

@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { useErrorMessage } from '../../../api/useErrorMessage';
 import { Button, EmptyState, IconButton, Row, SegmentedControl } from '../../../components';
 import { useServices } from '../../../services/ServicesProvider';
-import { MIN_TOUCH_SIZE } from '../../../theme';
 import { RecordingTimer, ShutterButton } from '../components/CameraControls';
 import { MediaScreen } from '../components/MediaScreen';
 import { useCameraCapture, useCameraPermission } from '../hooks/useCameraCapture';
@@ -68,7 +67,28 @@ export function StoryCameraScreen() {
     </Row>
   );
 
-  const footer = (
+  const pickFromGallery = () => pickFile(kind === 'photo' ? 'photo' : 'mixed').then(attachFile);
+
+  const deniedControls = (
+    <Row>
+      <Button
+        variant="secondary"
+        icon="image-outline"
+        label={t('feed.composer.gallery')}
+        onPress={pickFromGallery}
+        style={styles.deniedControl}
+      />
+      <Button
+        variant="secondary"
+        icon="refresh"
+        label={t('common.retry')}
+        onPress={requestAgain}
+        style={styles.deniedControl}
+      />
+    </Row>
+  );
+
+  const captureControls = (
     <>
       {isCameraReady && isIdle && kind !== 'photo' && (
         <View style={styles.modes}>
@@ -85,7 +105,7 @@ export function StoryCameraScreen() {
           variant="onMedia"
           label={t('feed.composer.gallery')}
           disabled={!isIdle}
-          onPress={() => pickFile(kind === 'photo' ? 'photo' : 'mixed').then(attachFile)}
+          onPress={pickFromGallery}
         />
         {isCameraReady && isRecording && (
           <ShutterButton state="recording" onPress={stopRecording} />
@@ -107,7 +127,7 @@ export function StoryCameraScreen() {
   );
 
   return (
-    <MediaScreen header={header} footer={footer}>
+    <MediaScreen header={header} footer={isGranted === false ? deniedControls : captureControls}>
       {isCameraReady && (
         <camera.CameraView
           ref={cameraRef}
@@ -119,16 +139,13 @@ export function StoryCameraScreen() {
       )}
       {isGranted === false && (
         <View style={styles.message}>
-          <View>
-            <EmptyState
-              icon="camera-off-outline"
-              title={t('feed.camera.denied.title')}
-              message={t('feed.camera.denied.message')}
-              actionLabel={t('common.openSettings')}
-              onAction={externalLinks.openSettings}
-            />
-            <Button variant="ghost" label={t('common.retry')} onPress={requestAgain} />
-          </View>
+          <EmptyState
+            icon="camera-off-outline"
+            title={t('feed.camera.denied.title')}
+            message={t('feed.camera.denied.message')}
+            actionLabel={t('common.openSettings')}
+            onAction={externalLinks.openSettings}
+          />
         </View>
       )}
       {cameraError && (
@@ -146,6 +163,7 @@ export function StoryCameraScreen() {
 }
 
 const styles = StyleSheet.create({
+  deniedControl: { flex: 1 },
   modes: { width: 200, alignSelf: 'center' },
-  message: { position: 'absolute', inset: 0, bottom: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  message: { position: 'absolute', inset: 0 },
 });
