@@ -5,7 +5,7 @@ import {
   createSnapshotBuilder,
   SNAPSHOT_PROGRESS_PATH,
 } from '../../../functions/domain/ranking/snapshot.js';
-import { DAY_MS, getMonth, HOUR_MS, MINUTE_MS } from '../../../functions/domain/time.js';
+import { getCalendarDate, getInstant, getMonth, HOUR_MS } from '../../../functions/domain/time.js';
 import {
   calculateResultDocuments,
   listDocuments,
@@ -18,6 +18,7 @@ const CAMILLE_ID = 'demo-camille';
 const CAMILLE_OUTCOMES = 'WLW WWL LWLL WWW WLW LWLL WWLW WWLL LWLW WWLW WLWLW WLWW'.split(' ');
 const FRIEND_MATCH_COUNT = 300;
 const MATCHES_PER_OTHER_PLAYER = 4.3;
+const EVENING_TIMES = ['17:00', '18:00', '18:30', '19:30', '20:00'];
 const GROUP_SIZE = 8;
 const UNRANKED_INTERVAL = 25;
 const VALIDATION_DELAY_MS = 2 * HOUR_MS;
@@ -43,14 +44,12 @@ function createSets(random, isTeamAWinner) {
   });
 }
 
-/** Returns an evening of the period, or any time of it when it has no whole day. */
+/** Returns a time of the period, in the evening of its day when the period includes it. */
 function pickStartTime(random, startTime, endTime) {
-  const dayCount = Math.floor((endTime - startTime) / DAY_MS);
-  if (dayCount === 0) {
-    return random.number.int({ min: startTime, max: endTime });
-  }
-  const timeOfDay = 17 * HOUR_MS + random.number.int(6) * 30 * MINUTE_MS;
-  return startTime + random.number.int(dayCount - 1) * DAY_MS + timeOfDay;
+  const time = random.number.int({ min: startTime, max: Math.max(startTime, endTime - 1) });
+  const clockTime = random.helpers.arrayElement(EVENING_TIMES);
+  const evening = getInstant(getCalendarDate(time), clockTime);
+  return evening >= startTime && evening < endTime ? evening : time;
 }
 
 function createMatch(random, { players, clubs, scheduledAt, isTeamAWinner }) {
@@ -80,17 +79,16 @@ function createCamilleMatches(random, { camille, friends, clubs, months, current
   const partners = [friends[0], friends[0], friends[0], friends[5], friends[6]];
   return months.flatMap((month, monthIndex) => {
     const outcomes = [...CAMILLE_OUTCOMES[monthIndex]];
-    const endTime = Math.min(getMonthStart(month, 1), currentTime);
-    const startTimes = outcomes
-      .map(() => pickStartTime(random, getMonthStart(month), endTime))
-      .sort((left, right) => left - right);
+    const monthStart = getMonthStart(month);
+    const slotMs = (Math.min(getMonthStart(month, 1), currentTime) - monthStart) / outcomes.length;
+    const getSlotStart = (index) => monthStart + Math.floor(index * slotMs);
     return outcomes.map((outcome, index) => {
       const partner = random.helpers.arrayElement(partners);
       const rivals = friends.slice(1, 9).filter((friend) => friend !== partner);
       return createMatch(random, {
         players: [camille, partner, ...random.helpers.arrayElements(rivals, 2)],
         clubs,
-        scheduledAt: startTimes[index],
+        scheduledAt: pickStartTime(random, getSlotStart(index), getSlotStart(index + 1)),
         isTeamAWinner: outcome === 'W',
       });
     });

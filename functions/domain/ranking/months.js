@@ -1,15 +1,14 @@
-import { TZDate } from '@date-fns/tz';
-import { PARIS_TIME_ZONE } from '../regions.js';
-import { getMonth } from '../time.js';
+import { getInstant } from '../time.js';
 
-/** Returns the time at which the `YYYY-MM` month that is `offset` after `month` starts in Paris. */
-export function getMonthStart(month, offset = 0) {
+/** Returns the `YYYY-MM` month that is `offset` months after `month`. */
+export function shiftMonth(month, offset) {
   const [year, monthNumber] = month.split('-').map(Number);
-  return new TZDate(year, monthNumber - 1 + offset, 1, PARIS_TIME_ZONE).getTime();
+  return new Date(Date.UTC(year, monthNumber - 1 + offset)).toISOString().slice(0, 7);
 }
 
-export function shiftMonth(month, offset) {
-  return getMonth(getMonthStart(month, offset));
+/** Returns the time at which the month that is `offset` after `month` starts in Paris. */
+export function getMonthStart(month, offset = 0) {
+  return getInstant(`${shiftMonth(month, offset)}-01`, '00:00');
 }
 
 /** Returns the months from `firstMonth` to `lastMonth`, both included. */
@@ -21,7 +20,7 @@ export function listMonths(firstMonth, lastMonth) {
   return months;
 }
 
-export const CHART_MONTH_COUNT = 12;
+const CHART_MONTH_COUNT = 12;
 
 /** Returns the months of a chart that ends with `currentMonth`. */
 export function listChartMonths(currentMonth) {

@@ -31,7 +31,7 @@ export function buildProgress({ user, statistics, snapshots, currentMonth }) {
 }
 
 const MIN_AXIS_RANGE = 40;
-const AXIS_MARGIN_RATIO = 0.12;
+const AXIS_MARGIN_RATIO = 0.15;
 
 /** Returns the `{ minimum, range }` of an axis that centers `values`, even when they are equal. */
 export function calculateAxis(values) {

@@ -1,10 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { EmptyState, PagedList, SectionLabel } from '../../../components';
 import { useFormat } from '../../../i18n/useFormat';
-import { spacing } from '../../../theme';
 import { useCurrentPlayer } from '../../players/hooks/useCurrentPlayer';
 import { NO_FILTERS, useHistoryMonths } from '../hooks/useHistoryMonths';
 import { useRefreshResults } from '../hooks/useRefreshResults';
@@ -67,7 +65,6 @@ export function MatchHistory() {
       gap={10}
       skeleton="cards"
       onRefresh={refreshResults}
-      contentContainerStyle={styles.content}
       header={
         <>
           {statistics?.matchCount > 0 && (
@@ -91,5 +88,3 @@ export function MatchHistory() {
     />
   );
 }
-
-const styles = StyleSheet.create({ content: { paddingTop: spacing.md } });

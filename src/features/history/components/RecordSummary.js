@@ -1,6 +1,6 @@
 import { calculateWinRate } from '@rebond/functions/domain/history/totals';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Card, Column, Icon, ProgressRing, Row, Text } from '../../../components';
 import { useFormat } from '../../../i18n/useFormat';
 import { spacing } from '../../../theme';
@@ -8,11 +8,13 @@ import { useRecordText } from '../hooks/useRecordText';
 import { OutcomeMark } from './OutcomeMark';
 
 const SHOWN_FORM_LENGTH = 5;
+const COMPACT_WINDOW_WIDTH = 375;
 
 /** The win rate, the record and the form, latest match first. */
 export function RecordSummary({ statistics, onPress }) {
   const { t } = useTranslation();
   const { formatPercent } = useFormat();
+  const isCompact = useWindowDimensions().width < COMPACT_WINDOW_WIDTH;
   const recordText = useRecordText()(statistics);
   const winRate = calculateWinRate(statistics);
   const form = statistics.form.slice(-SHOWN_FORM_LENGTH).reverse();
@@ -27,20 +29,22 @@ export function RecordSummary({ statistics, onPress }) {
 
   return (
     <Card style={styles.card} {...accessibilityProps}>
-      <ProgressRing ratio={winRate} size={64}>
+      <ProgressRing ratio={winRate} size={isCompact ? 56 : 64}>
         <Text variant="label" allowFontScaling={false}>
           {formatPercent(winRate)}
         </Text>
       </ProgressRing>
       <Column gap={6} style={styles.details}>
-        <Text variant="subheading">{recordText}</Text>
+        <Text variant={isCompact ? 'label' : 'subheading'}>{recordText}</Text>
         <Row wrap gap={spacing.xs}>
           {form.map(({ matchId, isWin }) => (
             <OutcomeMark key={matchId} isWin={isWin} />
           ))}
-          <Text variant="caption" color="textSecondary" style={styles.formCaption}>
-            {t('history.summary.lastMatches', { count: form.length })}
-          </Text>
+          {!isCompact && (
+            <Text variant="caption" color="textSecondary" style={styles.formCaption}>
+              {t('history.summary.lastMatches', { count: form.length })}
+            </Text>
+          )}
         </Row>
       </Column>
       {onPress && <Icon name="chevron-right" color="textSecondary" style={styles.chevron} />}

@@ -8,7 +8,7 @@ export function SplitBar({ firstValue, secondValue }) {
     <View aria-hidden style={styles.bar}>
       {firstValue > 0 && <View style={[styles.part, styles.first, { flexGrow: firstValue }]} />}
       {(secondValue > 0 || firstValue === 0) && (
-        <View style={[styles.part, { flexGrow: firstValue === 0 ? 1 : secondValue }]} />
+        <View style={[styles.part, { flexGrow: secondValue || 1 }]} />
       )}
     </View>
   );

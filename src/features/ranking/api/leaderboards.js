@@ -7,7 +7,7 @@ import {
 } from '@rebond/functions/domain/queries/ranking';
 import { getCursor, MAX_DISJUNCTION_COUNT } from '@rebond/functions/domain/queryDefinition';
 import { addRanks, sortByPoints } from '@rebond/functions/domain/ranking/ranks';
-import { countDocuments, fetchDocuments, fetchPage } from '../../../api/firestore';
+import { countDocuments, fetchDocument, fetchDocuments, fetchPage } from '../../../api/firestore';
 
 const ROW_COUNT_ABOVE_PLAYER = 4;
 
@@ -70,10 +70,11 @@ export async function fetchStanding(firebase, board, points) {
   return { rank: aboveCount + 1, playerCount, nextPlayer: nextPlayer ? toEntry(nextPlayer) : null };
 }
 
-/** Returns the whole board of the ranked players among `allUserIds`. */
-export async function fetchFriendsBoard(firebase, allUserIds) {
+/** Returns the whole board of the ranked players among `userId` and those they follow. */
+export async function fetchFriendsBoard(firebase, userId) {
+  const { followedUserIds } = await fetchDocument(firebase, `relations/${userId}`);
   const chunks = await Promise.all(
-    splitIntoChunks(allUserIds, MAX_DISJUNCTION_COUNT).map((userIds) =>
+    splitIntoChunks([userId, ...followedUserIds], MAX_DISJUNCTION_COUNT).map((userIds) =>
       fetchDocuments(
         firebase,
         rankedPlayersByIdQuery,

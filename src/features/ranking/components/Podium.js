@@ -91,7 +91,7 @@ const useStyles = createStyles((colors) => ({
   ownStep: { borderWidth: 1, borderColor: colors.accent, backgroundColor: colors.accentTint },
   first: { backgroundColor: colors.accent },
   vacant: {
-    borderWidth: 1,
+    borderWidth: 1.5,
     borderStyle: 'dashed',
     borderColor: colors.border,
     backgroundColor: colors.transparent,

@@ -5,30 +5,38 @@ import { View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts';
 import { Row, Text } from '../../../components';
 import { useFormat } from '../../../i18n/useFormat';
-import { createStyles, useTheme } from '../../../theme';
+import { createStyles, spacing, useTheme } from '../../../theme';
 
-const PLOT_HEIGHT = 84;
-// LineChart draws its plot this far below its own top.
-const PLOT_TOP = 10;
-const MARKER_SIZE = 12;
+const PLOT_HEIGHT = 92;
+const MAX_LABEL_WIDTH = 56;
+const MAX_NAMED_MONTH_COUNT = 6;
 const DASH_PATTERN = [5, 5];
+
+/** Returns the x of the first point and the distance between points, each above its label. */
+function getSpacing(width, pointCount) {
+  const inset = Math.min(width / pointCount, MAX_LABEL_WIDTH) / 2;
+  return { inset, step: (width - 2 * inset) / (pointCount - 1) };
+}
 
 function Plot({ width, progress, comparedProgress, markedIndex, hasCursor }) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const step = width / progress.length;
+  const { inset, step } = getSpacing(width, progress.length);
   const comparedPoints = progress.map(
     ({ month }) => comparedProgress?.find((entry) => entry.month === month)?.points,
   );
   const comparedStartIndex = comparedPoints.findIndex(Boolean);
   const ownPoints = progress.map(({ points }) => points);
   const { minimum, range } = calculateAxis([...ownPoints, ...comparedPoints.filter(Boolean)]);
-  const toData = (values) => values.map((points = minimum) => ({ value: points - minimum }));
-  const markerX = (markedIndex + 0.5) * step;
-  const markerY = PLOT_TOP + PLOT_HEIGHT * (1 - (ownPoints[markedIndex] - minimum) / range);
+  const toData = (values) =>
+    values.map((points = minimum, index) => ({
+      value: points - minimum,
+      hideDataPoint: index !== markedIndex,
+    }));
 
   return (
     <>
+      {hasCursor && <View style={[styles.cursor, { left: inset + markedIndex * step }]} />}
       <LineChart
         // LineChart keeps the second line after `data2` is removed.
         key={comparedStartIndex}
@@ -41,28 +49,29 @@ function Plot({ width, progress, comparedProgress, markedIndex, hasCursor }) {
         height={PLOT_HEIGHT}
         maxValue={range}
         spacing={step}
-        initialSpacing={step / 2}
+        initialSpacing={inset}
         endSpacing={0}
         yAxisExtraHeight={0}
         yAxisLabelWidth={0}
         yAxisThickness={0}
         xAxisThickness={0}
         hideAxesAndRules
-        hideDataPoints
         disableScroll
         areaChart1
         color1={colors.accentText}
         thickness1={2.5}
+        dataPointsColor1={colors.accentText}
+        dataPointsRadius1={5}
         startFillColor1={colors.accent}
         endFillColor1={colors.accent}
         startOpacity1={0.4}
         endOpacity1={0}
         color2={colors.textSecondary}
         thickness2={2}
+        dataPointsColor2={colors.textSecondary}
+        dataPointsRadius2={3.5}
         strokeDashArray2={DASH_PATTERN}
       />
-      {hasCursor && <View style={[styles.cursor, { left: markerX }]} />}
-      <View style={[styles.marker, { left: markerX, top: markerY }]} />
     </>
   );
 }
@@ -77,6 +86,7 @@ export function ProgressChart({ progress, comparedProgress, selectedIndex = null
   const { formatDate, formatNumber } = useFormat();
   const [width, setWidth] = useState(0);
   const lastIndex = progress.length - 1;
+  const { inset, step } = getSpacing(width, progress.length);
 
   const describeEntry = ({ month, points, isStart }) =>
     `${isStart ? t('ranking.chart.start') : formatDate(month, 'monthYear')} ${formatNumber(points)}`;
@@ -89,7 +99,7 @@ export function ProgressChart({ progress, comparedProgress, selectedIndex = null
   ];
 
   function getAxisLabel({ month, isStart }) {
-    const hasRoom = progress.length <= 6;
+    const hasRoom = progress.length <= MAX_NAMED_MONTH_COUNT;
     if (isStart) {
       return hasRoom ? t('ranking.chart.start') : '·';
     }
@@ -97,7 +107,7 @@ export function ProgressChart({ progress, comparedProgress, selectedIndex = null
   }
 
   function selectMonth({ nativeEvent }) {
-    const index = Math.floor((nativeEvent.locationX / width) * progress.length);
+    const index = Math.round((nativeEvent.locationX - inset) / step);
     onSelect(Math.max(0, Math.min(lastIndex, index)));
   }
 
@@ -124,7 +134,7 @@ export function ProgressChart({ progress, comparedProgress, selectedIndex = null
           />
         )}
       </View>
-      <Row gap={0}>
+      <Row gap={0} justify="space-between">
         {progress.map((entry, index) => (
           <Text
             key={entry.month}
@@ -132,7 +142,7 @@ export function ProgressChart({ progress, comparedProgress, selectedIndex = null
             color={index === selectedIndex ? 'text' : 'textSecondary'}
             align="center"
             numberOfLines={1}
-            style={styles.axisLabel}
+            style={{ width: 2 * inset }}
           >
             {getAxisLabel(entry)}
           </Text>
@@ -144,19 +154,7 @@ export function ProgressChart({ progress, comparedProgress, selectedIndex = null
 
 const useStyles = createStyles((colors) => ({
   // Touches land on the chart itself, so `locationX` is relative to it.
-  chart: { gap: 4, pointerEvents: 'box-only' },
-  plot: { height: PLOT_TOP + PLOT_HEIGHT, overflow: 'hidden' },
-  axisLabel: { flex: 1 },
+  chart: { gap: spacing.xs, paddingTop: spacing.xs, pointerEvents: 'box-only' },
+  plot: { height: PLOT_HEIGHT, overflow: 'hidden' },
   cursor: { position: 'absolute', top: 0, bottom: 0, width: 1, backgroundColor: colors.border },
-  marker: {
-    position: 'absolute',
-    width: MARKER_SIZE,
-    height: MARKER_SIZE,
-    marginTop: -MARKER_SIZE / 2,
-    marginLeft: -MARKER_SIZE / 2,
-    borderRadius: MARKER_SIZE / 2,
-    borderWidth: 2,
-    borderColor: colors.text,
-    backgroundColor: colors.accent,
-  },
 }));

@@ -1,7 +1,7 @@
 export const rankingKeys = {
   board: (board, aroundPoints) => ['ranking', 'board', board, aroundPoints],
   standing: (board, points) => ['ranking', 'standing', board, points],
-  friends: (userIds) => ['ranking', 'friends', userIds],
+  friends: ['ranking', 'friends'],
   snapshots: (userId, firstMonth) => ['ranking', 'snapshots', userId, firstMonth],
   pointsHistory: ['ranking', 'pointsHistory'],
   pointsChange: (matchId) => ['ranking', 'pointsChange', matchId],

@@ -1,12 +1,13 @@
 // Both hooks return a leaderboard: `{ query, entries, isFromTop, standing }`. `standing` is the
 // signed-in player's `{ rank, playerCount, nextPlayer }`, or null while they have none.
+// Other players' points move unnoticed, so a stale board reloads when its screen regains focus.
+import { useIsFocused } from '@react-navigation/native';
 import { findStanding } from '@rebond/functions/domain/ranking/ranks';
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { useAccount } from '../../../api/AccountProvider';
 import { usePagedQuery } from '../../../api/usePagedQuery';
 import { useCurrentPlayer } from '../../players/hooks/useCurrentPlayer';
-import { useRelations } from '../../players/hooks/useRelations';
 import {
   fetchFriendsBoard,
   fetchLeaderboardPage,
@@ -20,14 +21,11 @@ const meta = { dependsOnResults: true };
 /** The ranked players among those followed and the signed-in player. */
 export function useFriendsLeaderboard() {
   const { firebase, userId } = useAccount();
-  const { followedUserIds, isLoaded } = useRelations();
-  const userIds = [userId, ...followedUserIds];
   const query = useQuery({
-    queryKey: rankingKeys.friends(userIds),
-    queryFn: () => fetchFriendsBoard(firebase, userIds),
-    enabled: isLoaded,
-    placeholderData: keepPreviousData,
-    meta,
+    queryKey: rankingKeys.friends,
+    queryFn: () => fetchFriendsBoard(firebase, userId),
+    subscribed: useIsFocused(),
+    meta: { ...meta, dependsOnFollows: true },
   });
   const entries = query.data ?? [];
   return { query, entries, isFromTop: true, standing: findStanding(entries, userId) };
@@ -40,6 +38,7 @@ export function useFriendsLeaderboard() {
 export function useLeaderboard(board) {
   const { firebase } = useAccount();
   const player = useCurrentPlayer();
+  const isFocused = useIsFocused();
   const boardKey = JSON.stringify(board);
   const [aroundBoardKey, setAroundBoardKey] = useState(null);
   const isOnBoard =
@@ -55,12 +54,14 @@ export function useLeaderboard(board) {
         ? fetchPageAround(firebase, board, player)
         : fetchLeaderboardPage(firebase, board, cursor),
     enabled: Boolean(board),
+    subscribed: isFocused,
     meta,
   });
   const { data: standing } = useQuery({
     queryKey: rankingKeys.standing(board, player.points),
     queryFn: () => fetchStanding(firebase, board, player.points),
     enabled: isOnBoard,
+    subscribed: isFocused,
     meta,
   });
   // A player who loses points between two pages is on both.
