@@ -11,6 +11,7 @@ import { useCurrentTime } from '../../../utils/useCurrentTime';
 import { usePlayerName } from '../../players/hooks/usePlayerName';
 import { usePlayer } from '../../players/hooks/usePlayers';
 import { useActiveMatches } from '../hooks/useActiveMatches';
+import { useScoreQueue } from '../hooks/useScoreQueue';
 
 const QUESTIONS = {
   invitation: { icon: 'tennis', getActorId: (match) => match.creatorId },
@@ -78,22 +79,32 @@ function QuestionPrompt({ matches }) {
   );
 }
 
-/** For Home: what waits for the player's answer, and their next match. */
+/** For Home: a refused score, what waits for the player's answer, and their next match. */
 export function MatchPrompts() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDate } = useFormat();
   const currentTime = useCurrentTime();
   const { matchesToAnswer, otherMatches } = useActiveMatches();
+  const [refusedEntry] = useScoreQueue().refusedEntries;
   const nextMatch = otherMatches.find(
     ({ state, scheduledAt }) => ['invited', 'ready'].includes(state) && scheduledAt > currentTime,
   );
 
-  if (matchesToAnswer.length === 0 && !nextMatch) {
+  if (!refusedEntry && matchesToAnswer.length === 0 && !nextMatch) {
     return null;
   }
   return (
     <Column gap={spacing.sm}>
+      {refusedEntry && (
+        <Prompt
+          isUrgent
+          icon="cloud-alert"
+          title={t('matches.queue.refused')}
+          subtitle={refusedEntry.venueText}
+          onPress={() => navigation.push('MatchDetail', { matchId: refusedEntry.matchId })}
+        />
+      )}
       {matchesToAnswer.length > 0 && <QuestionPrompt matches={matchesToAnswer} />}
       {nextMatch && (
         <Prompt

@@ -1,4 +1,5 @@
 import { createDeepLink, paths } from '@rebond/functions/domain/links';
+import { isSameYear } from 'date-fns/isSameYear';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -12,6 +13,7 @@ import {
 } from '../../../../components';
 import { useFormat } from '../../../../i18n/useFormat';
 import { useServices } from '../../../../services/ServicesProvider';
+import { useCurrentTime } from '../../../../utils/useCurrentTime';
 import { ResultShareSheet } from './ResultShareSheet';
 
 const SCOREBOARD_OVERLAP = 40;
@@ -35,10 +37,12 @@ export function MatchHeader({ match, actions }) {
   const { formatDate, formatLevel } = useFormat();
   const { shareSheet } = useServices();
   const { showError } = useToast();
+  const currentTime = useCurrentTime();
   const [visibleSheet, setVisibleSheet] = useState(null);
   const closeSheet = () => setVisibleSheet(null);
   const isValidated = match.state === 'validated';
-  const dateText = formatDate(match.scheduledAt, 'weekdayDateTime');
+  const needsYear = isValidated && !isSameYear(match.scheduledAt, currentTime);
+  const dateText = formatDate(match.scheduledAt, needsYear ? 'dateYear' : 'weekdayDateTime');
   const facts = [dateText, t('matches.bestOfThree'), match.goldenPoint && t('matches.goldenPoint')];
   const menuActions = MENU_ITEMS.filter(({ action }) => actions.can(action)).map(
     ({ action, handler, ...item }) => ({

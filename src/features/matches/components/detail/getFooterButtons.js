@@ -1,4 +1,4 @@
-import { getTeam } from '@rebond/functions/domain/matches/lineup';
+import { getTeam, SLOT_INDEXES } from '@rebond/functions/domain/matches/lineup';
 import { getMatchWinner } from '@rebond/functions/domain/score';
 
 function getScoreButtonName(match, sets) {
@@ -37,7 +37,7 @@ export function getFooterButtons({ match, userId, queuedEntry, actions, onDisput
     const isBlocked = queuedEntry?.isFinal || queuedEntry?.failureReason;
     return isBlocked ? [] : [{ name, onPress: actions.openScoreEntry }];
   }
-  if (can('edit') && match.playerIds.length + match.openSlotIndexes.length < 4) {
+  if (can('edit') && match.playerIds.length + match.openSlotIndexes.length < SLOT_INDEXES.length) {
     return [{ name: 'completeTeams', onPress: actions.openEditor }];
   }
   if (getTeam(match, userId) && match.state === 'validated') {

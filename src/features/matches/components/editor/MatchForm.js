@@ -36,7 +36,8 @@ export function MatchForm({ title, defaultValues, editedMatch }) {
 
   function changeTiming(isNowPlayed) {
     if (isNowPlayed !== isPlayed) {
-      changeValues({ scheduledAt: getSuggestedTime(currentTime, { isPlayed: isNowPlayed }) });
+      const scheduledAt = getSuggestedTime(currentTime, { isPlayed: isNowPlayed });
+      changeValues(isNowPlayed ? { scheduledAt, openSlotIndexes: [] } : { scheduledAt });
     }
   }
 
