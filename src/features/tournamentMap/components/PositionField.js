@@ -29,9 +29,10 @@ function PositionPicker({ title, initialPosition, region, onConfirm, onClose }) 
   const { t } = useTranslation();
   const player = useCurrentPlayer();
   const [position, setPosition] = useState(initialPosition);
-  const { MapView, mapProps, viewport, scaleBy } = useMapViewport(
+  const [initialViewport] = useState(() =>
     getInitialViewport(initialPosition, region ?? player.region, player),
   );
+  const { MapView, mapProps, viewport, scaleBy } = useMapViewport(initialViewport);
   const placePin = ({ lat, lng }) =>
     setPosition({ lat: roundDegrees(lat), lng: roundDegrees(lng) });
 

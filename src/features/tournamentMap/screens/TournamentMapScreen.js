@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { getRegion } from '@rebond/functions/domain/regions';
 import { sortBySoonest } from '@rebond/functions/domain/tournaments/ordering';
-import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -39,7 +39,6 @@ export function TournamentMapScreen() {
     [position, radiusKm, region],
   );
   const { MapView, mapProps, viewport, moveTo, scaleBy } = useMapViewport(homeViewport);
-  useEffect(() => moveTo(homeViewport), [homeViewport, moveTo]);
 
   // `{ tournaments, pinId }`, without `pinId` for the whole visible area.
   const [selection, setSelection] = useState(null);

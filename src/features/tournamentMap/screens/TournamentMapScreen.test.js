@@ -1,6 +1,6 @@
 import { AppError } from '@rebond/functions/domain/AppError';
 import { getRegion } from '@rebond/functions/domain/regions';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useImperativeHandle } from 'react';
 import { Button, View } from 'react-native';
 import { buildTournament } from '../../../../functions/testing/buildTournament';
@@ -22,7 +22,7 @@ function MapViewMock({ ref, markers, onViewportChange, ...props }) {
   );
 }
 
-function renderMap({ tournamentCount = 2, failureReason } = {}) {
+async function renderMap({ tournamentCount = 2, failureReason } = {}) {
   const tournaments = Array.from({ length: tournamentCount }, (_item, index) =>
     buildTournament({ id: `tournament-${index}`, startDate: '2099-03-06' }),
   );
@@ -31,14 +31,17 @@ function renderMap({ tournamentCount = 2, failureReason } = {}) {
     getPosition: () =>
       failureReason ? Promise.reject(new AppError(failureReason)) : Promise.resolve(LYON),
   };
-  return renderWithProviders(<TournamentMapScreen />, {
+  const { queryClient } = await renderWithProviders(<TournamentMapScreen />, {
     player: buildPlayer(LYON),
     cachedData: [[tournamentKeys.catalog, tournaments]],
     services: { location, views: { ...createTestServices().views, MapView: MapViewMock } },
   });
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
 }
 
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+async function pressButton(name) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
 
 test('the map draws 25 km around the player', async () => {
   await renderMap();
