@@ -1,3 +1,4 @@
+import { disableNetwork } from 'firebase/firestore';
 import { TextInput } from 'react-native';
 import { App } from '../../src/App';
 import { CONTROLS_STORAGE_KEY, createControls } from '../controls/createControls';
@@ -20,7 +21,14 @@ function createPhoneScreen({ isFramed }) {
   });
   const { services, sendTestPush } = createBrowserServices(controls);
   const { googleSignIn, localNotifications } = services;
-  window.devControls = { ...controls, sendTestPush, pressNotification: localNotifications.press };
+  // The emulator keeps the listeners of a closed page, and reruns them all on every write.
+  const closeListeners = () => disableNetwork(services.firebase.firestore);
+  window.addEventListener('beforeunload', closeListeners);
+  window.devControls = {
+    ...controls,
+    sendTestPush,
+    pressNotification: localNotifications.press,
+  };
 
   return function PhoneScreen() {
     return (

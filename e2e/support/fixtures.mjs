@@ -11,6 +11,12 @@ function presetControls(controls) {
   }
 }
 
+async function closeContext(context) {
+  // Leaving the page closes its Firestore listeners, which closing the context would not.
+  await Promise.allSettled(context.pages().map((page) => page.goto('about:blank')));
+  await context.close();
+}
+
 export const test = baseTest.extend({
   /**
    * `openApp(account, options)` opens `path` in a new browser context and signs in as `account`,
@@ -57,7 +63,7 @@ export const test = baseTest.extend({
       return app;
     });
 
-    await Promise.all(contexts.map((context) => context.close()));
+    await Promise.all(contexts.map(closeContext));
     expect(pageErrors).toEqual([]);
   },
 });

@@ -2,6 +2,7 @@ import { isActivePlayer } from '@rebond/functions/domain/profile';
 import { useIsRestoring } from '@tanstack/react-query';
 import { AccountProvider } from '../api/AccountProvider';
 import { features } from '../features';
+import { useRevokedSessionCleanup } from '../features/account/hooks/useRevokedSessionCleanup';
 import { useSignedInUserId } from '../features/auth/hooks/useSignedInUserId';
 import { AccountStatusScreen } from '../features/auth/screens/AccountStatusScreen';
 import { OnboardingScreen } from '../features/auth/screens/OnboardingScreen';
@@ -44,6 +45,7 @@ function AccountNavigator() {
 
 export function RootNavigator() {
   const { isLoaded, userId } = useSignedInUserId();
+  useRevokedSessionCleanup({ isLoaded, userId });
 
   if (!isLoaded) {
     return null;

@@ -12,6 +12,7 @@ export function Dialog({ title, message, confirmLabel, cancelLabel, isDestructiv
   const { t } = useTranslation();
   return (
     <Modal
+      supportedOrientations={['portrait', 'landscape']}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

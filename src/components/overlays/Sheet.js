@@ -38,6 +38,7 @@ export function Sheet({ isVisible, ...sheetProps }) {
   const displayedProps = isOpen ? sheetProps : lastOpenPropsRef.current;
   return (
     <Modal
+      supportedOrientations={['portrait', 'landscape']}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

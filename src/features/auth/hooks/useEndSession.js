@@ -10,13 +10,15 @@ import { signOutOfFirebase } from '../api/session';
  */
 export function useEndSession() {
   const { firebase, accountStorage } = useAccount();
-  const { googleSignIn, localNotifications } = useServices();
+  const { googleSignIn, localNotifications, mediaFiles } = useServices();
 
   return async function endSession({ shouldEraseAccountData = false } = {}) {
     accountStorage.close();
     await signOutOfFirebase(firebase);
     await Promise.allSettled([
-      shouldEraseAccountData ? accountStorage.clear() : accountStorage.remove(CACHE_STORAGE_NAME),
+      ...(shouldEraseAccountData
+        ? [accountStorage.clear(), mediaFiles.removeAll()]
+        : [accountStorage.remove(CACHE_STORAGE_NAME)]),
       localNotifications.cancelAll(),
       googleSignIn.signOut(),
     ]);
