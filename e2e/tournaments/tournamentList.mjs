@@ -31,3 +31,13 @@ export async function applyFilterSheet(app) {
   await sheet.getByRole('button', { name: /^\D+ \d[\d,\s]* \D+s$/ }).click();
   await expect(sheet).toBeHidden();
 }
+
+export function scrollList(app, distance) {
+  return app.page.getByTestId('tournament-list').evaluate(async (list, top) => {
+    const scroller = [list, ...list.querySelectorAll('div')].find(
+      (element) => getComputedStyle(element).overflowY === 'auto',
+    );
+    scroller.scrollTop += top;
+    await new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
+  }, distance);
+}
