@@ -2,14 +2,12 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../../api/AccountProvider';
 import { useDialog, useToast } from '../../../components';
-import { useServices } from '../../../services/ServicesProvider';
 import { useEndSession } from '../../auth/hooks/useEndSession';
 import { deleteAccount } from '../api/account';
 
 export function useDeleteAccount() {
   const { t } = useTranslation();
   const { firebase, userId } = useAccount();
-  const { mediaFiles } = useServices();
   const { confirm } = useDialog();
   const { showToast, showError } = useToast();
   const endSession = useEndSession();
@@ -20,7 +18,6 @@ export function useDeleteAccount() {
       await deleteAccount(firebase, userId);
       await endSession({ shouldEraseAccountData: true });
       showToast(t('account.delete.done'));
-      await mediaFiles.removeAll();
     },
     onError: showError,
   });
