@@ -1,7 +1,6 @@
 // A calendar date is a `YYYY-MM-DD` string, the same on every phone.
-import { TZDate } from '@date-fns/tz';
 import { getRegion } from '../regions.js';
-import { DAY_MS, getCalendarDate } from '../time.js';
+import { DAY_MS, getCalendarDate, getInstant } from '../time.js';
 import { DEFAULT_START_TIME } from './constants.js';
 
 export function addCalendarDays(date, dayCount) {
@@ -31,9 +30,7 @@ export function getRegionDate(regionName, time) {
 
 /** Returns the instant at which the tournament starts in its region's time zone. */
 export function getStartInstant({ startDate, startTime, region }) {
-  const [year, month, day] = startDate.split('-').map(Number);
-  const [hours, minutes] = (startTime ?? DEFAULT_START_TIME).split(':').map(Number);
-  return new TZDate(year, month - 1, day, hours, minutes, getRegion(region).timeZone).getTime();
+  return getInstant(startDate, startTime ?? DEFAULT_START_TIME, getRegion(region).timeZone);
 }
 
 export function isPastTournament({ endDate, region }, currentTime) {

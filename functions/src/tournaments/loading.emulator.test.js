@@ -102,6 +102,11 @@ describe('an import', () => {
     expect(await readIds()).toEqual([getImportedId('T-1')]);
   });
 
+  test('during the weekly job leaves no sample', async () => {
+    await loadSampleTournaments(context, () => importRows(fields).then(() => SEED_ROWS));
+    expect(await readIds()).toEqual([getImportedId('T-1')]);
+  });
+
   test('tells those who scheduled a sample that it is cancelled', async () => {
     await loadSamples();
     await addToSchedule(FIRST_SAMPLE_IDS[1]);

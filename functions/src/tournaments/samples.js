@@ -46,7 +46,9 @@ export async function loadSampleTournaments(context, readRows = readSeedRows) {
   const rows = await readRows();
   const samples = rows.map((row) => createSample(row, { firstWeekDate, currentWeekDate }));
   await upsertTournaments(context, samples);
-  await deleteSamples(context, currentWeekDate);
+  // An import that ran meanwhile has missed the samples written after it.
+  const { hasRealListings } = await getDocument(db, stateReference);
+  await deleteSamples(context, hasRealListings ? null : currentWeekDate);
   await stateReference.set({ loadedWeekDate: currentWeekDate }, { merge: true });
   return 'loaded';
 }
