@@ -6,7 +6,7 @@ import { AppSession } from './AppSession.mjs';
 const LOCALES = { en: 'en-GB', fr: 'fr-FR' };
 
 function presetControls(controls) {
-  if (!sessionStorage.getItem('rebond.devControls')) {
+  if (location.href !== 'about:blank' && !sessionStorage.getItem('rebond.devControls')) {
     sessionStorage.setItem('rebond.devControls', JSON.stringify(controls));
   }
 }
