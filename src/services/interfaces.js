@@ -53,6 +53,7 @@
  * @property {(options: { mediaType: 'photo'|'mixed' }) => Promise<MediaFile|null>} pick
  * @property {(file: MediaFile) => Promise<MediaFile>} compress Also removes location metadata.
  * @property {(file: MediaFile) => Promise<MediaFile>} persist Copies the file to durable storage.
+ *   For a file already there it resolves the current URI, which an iOS update can change.
  * @property {(file: MediaFile) => Promise<void>} remove Deletes a persisted file.
  * @property {() => Promise<void>} removeAll Deletes every persisted file.
  *

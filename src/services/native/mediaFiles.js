@@ -60,7 +60,7 @@ async function compressFile(file) {
 
 async function persistFile(file) {
   const draftFile = getDraftFile(file);
-  if (draftFile.uri !== file.uri) {
+  if (!draftFile.exists) {
     getDraftDirectory().create({ idempotent: true });
     await new File(file.uri).copy(draftFile, { overwrite: true });
   }

@@ -94,6 +94,12 @@ describe('persisted files', () => {
     expect([...mockFileUris]).toEqual([uri]);
   });
 
+  test('are found again after the document directory has moved', async () => {
+    const { uri } = await mediaFiles.persist(photo);
+    const movedPhoto = { ...photo, uri: 'file:///previous-documents/drafts/a.jpg' };
+    expect((await mediaFiles.persist(movedPhoto)).uri).toBe(uri);
+  });
+
   test('are removed one at a time', async () => {
     const persistedVideo = await mediaFiles.persist(video);
     await mediaFiles.remove(await mediaFiles.persist(photo));
