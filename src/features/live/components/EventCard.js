@@ -43,7 +43,7 @@ const useStyles = createStyles((colors) => ({
     padding: spacing.xs,
     paddingRight: spacing.md,
     borderRadius: radii.pill,
-    backgroundColor: colors.mediaOverlay,
+    backgroundColor: colors.card,
   },
   games: { flexShrink: 0 },
 }));

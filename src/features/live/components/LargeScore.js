@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Column, Row, Text } from '../../../components';
+import { Badge, Column, Row, Text } from '../../../components';
 import { createStyles, radii, spacing } from '../../../theme';
 import { useStageLayout } from '../hooks/useStageLayout';
 import { StageMessage } from './StageMessage';
@@ -18,9 +18,11 @@ export function LargeScore({ score, teamNames }) {
   return (
     <Column aria-hidden gap={spacing.md} style={styles.board}>
       {!isCompact && (
-        <Text variant="overline" color="accent" align="center">
-          {t('live.score.setNumber', { number: score.currentSet })}
-        </Text>
+        <Badge
+          tone="onMedia"
+          label={t('live.score.setNumber', { number: score.currentSet })}
+          style={styles.setNumber}
+        />
       )}
       <Row gap={spacing.md}>
         {Object.entries({ A: score.points.a, B: score.points.b }).map(([team, points]) => (
@@ -45,14 +47,15 @@ export function LargeScore({ score, teamNames }) {
 
 const useStyles = createStyles((colors) => ({
   board: { width: '100%', maxWidth: 480, alignSelf: 'center' },
+  setNumber: { alignSelf: 'center' },
   tile: {
     flex: 1,
     paddingVertical: spacing.lg,
     paddingHorizontal: spacing.sm,
     borderRadius: radii.lg,
     borderWidth: 1,
-    borderColor: colors.mediaTrack,
-    backgroundColor: colors.mediaOverlay,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
   },
   compactTile: { paddingVertical: spacing.xs },
   points: { fontSize: 88, lineHeight: 104 },

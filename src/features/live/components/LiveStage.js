@@ -26,7 +26,6 @@ export function LiveStage({ video, header, notice, overlay, controls, children }
     <View style={styles.screen}>
       <FocusedStatusBar isOnDarkBackground />
       {video || <CourtIllustration palette="night" style={StyleSheet.absoluteFill} />}
-      {!video && <View style={[StyleSheet.absoluteFill, styles.dimmer]} />}
       <LinearGradient colors={[colors.mediaOverlay, colors.transparent]} style={styles.topScrim} />
       <ThemeProvider appearance="dark">
         <Column style={[styles.fill, safeArea]}>
@@ -53,7 +52,6 @@ export function LiveStage({ video, header, notice, overlay, controls, children }
 
 const useStyles = createStyles((colors) => ({
   screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.mediaBackground },
-  dimmer: { backgroundColor: colors.mediaOverlay },
   topScrim: { position: 'absolute', top: 0, right: 0, left: 0, height: 140 },
   fill: { flex: 1 },
   body: { flex: 1, gap: spacing.md },

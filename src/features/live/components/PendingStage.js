@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
-import { QueryState } from '../../../components';
+import { Card, QueryState } from '../../../components';
 import { useTheme } from '../../../theme';
 import { CloseButton } from './CloseButton';
 import { LiveStage } from './LiveStage';
@@ -14,9 +14,11 @@ export function PendingStage({ query }) {
   );
   return (
     <LiveStage header={<CloseButton />}>
-      <QueryState query={query} skeleton={spinner}>
-        {() => spinner}
-      </QueryState>
+      <Card>
+        <QueryState query={query} skeleton={spinner}>
+          {() => spinner}
+        </QueryState>
+      </Card>
     </LiveStage>
   );
 }
