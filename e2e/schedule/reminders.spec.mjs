@@ -1,7 +1,5 @@
-import { TZDate } from '@date-fns/tz';
-import { lightFormat } from 'date-fns/lightFormat';
 import { getEntryPath } from '../../functions/domain/schedule/entries.js';
-import { getCalendarDate, HOUR_MS, MINUTE_MS } from '../../functions/domain/time.js';
+import { HOUR_MS, MINUTE_MS } from '../../functions/domain/time.js';
 import { getStartInstant } from '../../functions/domain/tournaments/dates.js';
 import { sendReminders } from '../../functions/src/schedule/sendReminders.js';
 import { createId, sharedContext, writeDocument } from '../../functions/testing/emulator.js';
@@ -12,15 +10,15 @@ import { expect, test } from '../support/fixtures.mjs';
 
 // Guadeloupe has no clock change, so every instant has one local time.
 const REGION = { region: 'Guadeloupe', city: 'Le Gosier', lat: 16.21, lng: -61.49 };
-const TIME_ZONE = 'America/Guadeloupe';
+const UTC_OFFSET_MS = -4 * HOUR_MS;
 
 function createTournamentIn(durationMs) {
-  const time = Date.now() + durationMs;
+  const localTime = new Date(Date.now() + durationMs + UTC_OFFSET_MS).toISOString();
   return createTournament({
     ...REGION,
     name: createId('Open'),
-    startDate: getCalendarDate(time, TIME_ZONE),
-    startTime: lightFormat(new TZDate(time, TIME_ZONE), 'HH:mm'),
+    startDate: localTime.slice(0, 10),
+    startTime: localTime.slice(11, 16),
   });
 }
 
@@ -45,7 +43,7 @@ test('a one-hour reminder is set for an hour before the start, and is pushed whe
   // The project is shared, so the entry is made due instead of running the job as of a later time.
   const entryPath = getEntryPath(player.id, tournament.id);
   await writeDocument(entryPath, { remindAt: Date.now() - 1 });
-  await sendReminders.handler({ ...sharedContext });
+  await sendReminders.handler(sharedContext);
 
   const expectedMessage = { title: `Reminder: ${tournament.name}` };
   await expect.poll(() => app.getEvents('pushReceived')).toMatchObject([expectedMessage]);

@@ -9,3 +9,20 @@ export const publishedByClubQuery = {
   filters: { clubId: ['clubId', '=='] },
   orderBy: [['startDate', 'desc']],
 };
+
+/** A caller passes one of the two. */
+const OWNER_FILTERS = { clubId: ['clubId', '=='], organizerId: ['organizerId', '=='] };
+
+export const upcomingPublishedQuery = {
+  collection: 'tournaments',
+  filters: { today: ['endDate', '>='] },
+  optionalFilters: OWNER_FILTERS,
+  orderBy: [['endDate', 'asc']],
+};
+
+export const pastPublishedQuery = {
+  collection: 'tournaments',
+  filters: { today: ['endDate', '<'] },
+  optionalFilters: OWNER_FILTERS,
+  orderBy: [['endDate', 'desc']],
+};

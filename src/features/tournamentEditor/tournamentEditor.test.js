@@ -20,7 +20,7 @@ function renderScreen(element, { params, player = organizer } = {}) {
   const cachedData = [
     [MANAGED_CLUBS_KEY, []],
     [getTournamentKey(tournament.id), tournament],
-    [getPublishedKey(null), { pages: [page], pageParams: [null] }],
+    [getPublishedKey(null, 'upcoming'), { pages: [page], pageParams: [null] }],
   ];
   return renderWithProviders(element, { params, player, cachedData });
 }

@@ -2,14 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { getStartInstant, isPastTournament } from '@rebond/functions/domain/tournaments/dates';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, Header, PagedList, Screen, Text, UnderlineTabs } from '../../../components';
+import { EmptyState, Header, PagedList, Screen, Text } from '../../../components';
 import { spacing } from '../../../theme';
 import { useCurrentTime } from '../../../utils/useCurrentTime';
 import { DeliveryNotice } from '../components/DeliveryNotice';
+import { PeriodTabs } from '../components/PeriodTabs';
 import { ScheduleRow } from '../components/ScheduleRow';
 import { useScheduleQuery } from '../hooks/useSchedule';
-
-const TABS = ['upcoming', 'past'];
 
 const compareByStart = (left, right) =>
   getStartInstant(left.tournament) - getStartInstant(right.tournament);
@@ -31,11 +30,7 @@ export function ScheduleScreen() {
 
   const header = (
     <>
-      <UnderlineTabs
-        options={TABS.map((value) => ({ value, label: t(`schedule.tabs.${value}`) }))}
-        value={tab}
-        onChange={setTab}
-      />
+      <PeriodTabs value={tab} onChange={setTab} />
       {entries.some((entry) => entry.remindAt && !entry.reminderSent) && <DeliveryNotice />}
     </>
   );

@@ -1,6 +1,6 @@
 import {
-  publishedByClubQuery,
-  publishedByOrganizerQuery,
+  pastPublishedQuery,
+  upcomingPublishedQuery,
 } from '@rebond/functions/domain/queries/tournamentEditor';
 import { callCommand } from '../../../api/callCommand';
 import { fetchPage } from '../../../api/firestore';
@@ -17,8 +17,7 @@ export function cancelTournament(firebase, tournamentId) {
   return callCommand(firebase, 'tournamentEditor', 'cancelTournament', { tournamentId });
 }
 
-/** Pages the tournaments of `clubId` or, when it is null, of `organizerId`. */
-export function fetchPublishedPage(firebase, { clubId, organizerId }, cursor) {
-  const definition = clubId ? publishedByClubQuery : publishedByOrganizerQuery;
-  return fetchPage(firebase, definition, { clubId, organizerId }, { cursor });
+export function fetchPublishedPage(firebase, { period, ...parameters }, cursor) {
+  const definition = period === 'past' ? pastPublishedQuery : upcomingPublishedQuery;
+  return fetchPage(firebase, definition, parameters, { cursor });
 }

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { isPastTournament } from '@rebond/functions/domain/tournaments/dates';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -7,15 +6,13 @@ import {
   Button,
   Chip,
   ChipRow,
-  Column,
   EmptyState,
   Header,
   IconButton,
   PagedList,
   Screen,
-  SectionLabel,
 } from '../../../components';
-import { useCurrentTime } from '../../../utils/useCurrentTime';
+import { PeriodTabs } from '../../schedule/components/PeriodTabs';
 import { TournamentCard } from '../../tournaments/components/TournamentCard';
 import { useOwnerActions } from '../hooks/useOwnerActions';
 import { usePublishedTournaments } from '../hooks/usePublishedTournaments';
@@ -44,21 +41,10 @@ function OwnerMenu({ tournament }) {
 export function PublishedTournaments({ publishers }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const currentTime = useCurrentTime();
+  const [period, setPeriod] = useState('upcoming');
   const [selectedId, setSelectedId] = useState();
   const publisher = publishers.find(({ value }) => value === selectedId) ?? publishers[0];
-  const { query, items } = usePublishedTournaments(publisher.value);
-  const getSection = (tournament) =>
-    tournament && (isPastTournament(tournament, currentTime) ? 'past' : 'upcoming');
-
-  const renderItem = ({ item, index }) => (
-    <Column>
-      {getSection(item) !== getSection(items[index - 1]) && (
-        <SectionLabel title={t(`schedule.tabs.${getSection(item)}`)} />
-      )}
-      <TournamentCard tournament={item} trailing={<OwnerMenu key={item.id} tournament={item} />} />
-    </Column>
-  );
+  const { query, items } = usePublishedTournaments(publisher, period);
 
   const publisherChips = publishers.length > 1 && (
     <ChipRow>
@@ -89,14 +75,24 @@ export function PublishedTournaments({ publishers }) {
       <PagedList
         query={query}
         items={items}
-        renderItem={renderItem}
+        renderItem={({ item }) => (
+          <TournamentCard
+            tournament={item}
+            trailing={<OwnerMenu key={item.id} tournament={item} />}
+          />
+        )}
         skeleton="cards"
-        header={publisherChips}
+        header={
+          <>
+            {publisherChips}
+            <PeriodTabs value={period} onChange={setPeriod} />
+          </>
+        }
         empty={
           <EmptyState
             icon="trophy-outline"
-            title={t('tournamentEditor.mine.emptyTitle')}
-            message={t('tournamentEditor.mine.emptyMessage')}
+            title={t(`tournamentEditor.mine.empty.${period}.title`)}
+            message={t(`tournamentEditor.mine.empty.${period}.message`)}
           />
         }
       />

@@ -127,7 +127,7 @@ export function TournamentForm({ title, source, isEditing, publisher, publishers
       }
       footer={footer}
     >
-      <Column gap={spacing.xs}>
+      <Column gap={spacing.xs} style={styles.heading}>
         <Text variant="largeTitle" role="heading">
           {t(`tournamentEditor.steps.${name}.title`)}
         </Text>
@@ -145,4 +145,4 @@ export function TournamentForm({ title, source, isEditing, publisher, publishers
   );
 }
 
-const styles = StyleSheet.create({ button: { flex: 1 } });
+const styles = StyleSheet.create({ heading: { paddingBottom: spacing.sm }, button: { flex: 1 } });

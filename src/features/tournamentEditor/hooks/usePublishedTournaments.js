@@ -1,15 +1,23 @@
 import { useAccount } from '../../../api/AccountProvider';
 import { usePagedQuery } from '../../../api/usePagedQuery';
 import { tournamentKeys } from '../../tournaments/hooks/tournamentKeys';
+import { useToday } from '../../tournaments/hooks/useToday';
 import { fetchPublishedPage } from '../api/publishing';
 
-export const getPublishedKey = (clubId) => [...tournamentKeys.all, 'published', clubId];
+export const getPublishedKey = (clubId, period) => [
+  ...tournamentKeys.all,
+  'published',
+  clubId,
+  period,
+];
 
-/** The tournaments of a club or, when `clubId` is null, the player's own, latest first. */
-export function usePublishedTournaments(clubId) {
+/** The 'upcoming' or 'past' tournaments of one of `usePublishers`, nearest to today first. */
+export function usePublishedTournaments({ value: clubId, club }, period) {
   const { firebase, userId } = useAccount();
+  const today = useToday(club?.region);
+  const owner = clubId ? { clubId } : { organizerId: userId };
   return usePagedQuery({
-    queryKey: getPublishedKey(clubId),
-    fetchPage: (cursor) => fetchPublishedPage(firebase, { clubId, organizerId: userId }, cursor),
+    queryKey: getPublishedKey(clubId, period),
+    fetchPage: (cursor) => fetchPublishedPage(firebase, { ...owner, period, today }, cursor),
   });
 }
