@@ -75,7 +75,7 @@ function LiveSessionButton({ session: { hostId, matchId } }) {
         <Avatar {...avatarProps} size={AVATAR_SIZE} ring="live" />
         <View style={styles.liveMark}>
           <Text variant="captionStrong" color="onLive" allowFontScaling={false}>
-            {t('feed.stories.liveMark')}
+            {t('live.badge')}
           </Text>
         </View>
       </View>
