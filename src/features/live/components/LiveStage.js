@@ -58,5 +58,5 @@ const useStyles = createStyles((colors) => ({
   landscapeBody: { flexDirection: 'row' },
   center: { flexGrow: 1, justifyContent: 'center' },
   landscapeOverlay: { maxWidth: 360 },
-  landscapeControls: { width: '36%', maxWidth: 260, justifyContent: 'flex-end' },
+  landscapeControls: { width: '32%', minWidth: 210, maxWidth: 280, justifyContent: 'flex-end' },
 }));
