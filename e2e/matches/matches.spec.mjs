@@ -132,8 +132,7 @@ test('a player joins an open match of their region and level', async ({ openApp 
     state: 'invited',
     openSlotIndexes: [1],
     venueText: creator.id,
-    // Soon, so that the open matches of earlier runs have left the list.
-    scheduledAt: Date.now() + HOUR_MS / 4,
+    scheduledAt: Date.now() + HOUR_MS,
   });
   const app = await openApp(player, { path: '/matches' });
   await app.press(new RegExp(`^${creator.id}`));
