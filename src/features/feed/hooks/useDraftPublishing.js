@@ -15,7 +15,7 @@ import { useDrafts } from './useDrafts';
 export function useDraftPublishing() {
   const { t } = useTranslation();
   const { firebase, userId } = useAccount();
-  const { mediaStore } = useServices();
+  const { mediaFiles, mediaStore } = useServices();
   const { showToast } = useToast();
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
@@ -23,9 +23,10 @@ export function useDraftPublishing() {
   const { setActiveUpload } = useActiveUpload();
 
   async function uploadFile(draft) {
-    const mediaUrl = await mediaStore.upload(
-      { ...draft.file, path: `${userId}/${draft.id}` },
-      (ratio) => setActiveUpload({ draftId: draft.id, ratio }),
+    // An iOS app update moves the durable directory; `persist` returns the file's current URI.
+    const file = await mediaFiles.persist(draft.file);
+    const mediaUrl = await mediaStore.upload({ ...file, path: `${userId}/${draft.id}` }, (ratio) =>
+      setActiveUpload({ draftId: draft.id, ratio }),
     );
     await updateDraft(draft, { mediaUrl });
     return mediaUrl;
