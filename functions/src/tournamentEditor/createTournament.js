@@ -8,6 +8,7 @@ import { consumeDailyLimits } from '../shared/dailyLimits.js';
 import { getDocument } from '../shared/documents.js';
 import { getShardId, prepareShardWrite } from '../tournaments/saveTournament.js';
 import { assertDateNotElapsed, assertOwner } from './assertions.js';
+import { updateTournament } from './changeTournament.js';
 
 // The ids of samples and imported tournaments contain a hyphen, so a client cannot take one.
 const CLIENT_ID_PATTERN = /^[A-Za-z0-9]{1,40}$/;
@@ -19,19 +20,18 @@ export const createTournament = {
     clubId: idSchema.nullable().defined(),
     fields: tournamentSchema.required().noUnknown(),
   }),
-  handler(context, { tournamentId, clubId, fields }) {
+  async handler(context, { tournamentId, clubId, fields }) {
     const { db, callerId, currentTime } = context;
     const identity = { id: tournamentId, clubId, organizerId: clubId ? null : callerId };
 
-    return db.runTransaction(async (transaction) => {
+    const isRetry = await db.runTransaction(async (transaction) => {
       const club = await assertOwner(transaction, context, identity);
       const storedTournament = await getDocument(
         transaction,
         db.doc(`tournaments/${tournamentId}`),
       );
       if (storedTournament) {
-        await assertOwner(transaction, context, storedTournament);
-        return;
+        return true;
       }
       assertDateNotElapsed(context, fields.startDate, fields.region);
 
@@ -49,6 +49,12 @@ export const createTournament = {
         createdAt: currentTime,
       });
       writeShard({ savedTournaments: [tournament] });
+      return false;
     });
+
+    // The first response was lost, and the form may have been edited since.
+    if (isRetry) {
+      await updateTournament.handler(context, { tournamentId, changes: fields });
+    }
   },
 };

@@ -107,6 +107,12 @@ describe('publishing', () => {
     expect((await readDocument('usage/organizer', context)).counts).toEqual({ tournaments: 1 });
   });
 
+  test('a retry keeps what was edited after the first attempt', async () => {
+    await publishAs(organizer);
+    await publishAs(organizer, { fields: { name: 'Nocturne de mars' } });
+    expect((await readTournament()).name).toBe('Nocturne de mars');
+  });
+
   test('the id of someone else’s tournament is refused', async () => {
     await publishAs(organizer);
     await expectRefusal(publishAs(otherOrganizer), 'forbidden');

@@ -1,8 +1,8 @@
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useErrorMessage } from '../../../api/useErrorMessage';
 import {
   Button,
@@ -17,6 +17,7 @@ import {
   useToast,
 } from '../../../components';
 import { spacing } from '../../../theme';
+import { useHardwareBack } from '../../../utils/useHardwareBack';
 import { useTournamentForm } from '../hooks/useTournamentForm';
 import { DatesStep } from './DatesStep';
 import { FormatStep } from './FormatStep';
@@ -42,21 +43,6 @@ const STEPS = [
   },
 ];
 
-/** Android's back button returns to the previous step before it leaves the screen. */
-function useStepIndex() {
-  const [stepIndex, setStepIndex] = useState(0);
-  useFocusEffect(
-    useCallback(() => {
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        setStepIndex(Math.max(0, stepIndex - 1));
-        return stepIndex > 0;
-      });
-      return () => subscription.remove();
-    }, [stepIndex]),
-  );
-  return [stepIndex, setStepIndex];
-}
-
 export function TournamentForm({ title, source, isEditing, publisher, publishers }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -64,9 +50,11 @@ export function TournamentForm({ title, source, isEditing, publisher, publishers
   const getErrorMessage = useErrorMessage();
   const { form, saveMutation } = useTournamentForm({ source, isEditing, publisher });
   const allowRemoval = useDiscardWarning(form.formState.isDirty);
-  const [stepIndex, setStepIndex] = useStepIndex();
+  const [stepIndex, setStepIndex] = useState(0);
   const { name, fieldNames, Content } = STEPS[stepIndex];
   const isLastStep = stepIndex === STEPS.length - 1;
+  const openPreviousStep = stepIndex === 0 ? null : () => setStepIndex(stepIndex - 1);
+  useHardwareBack(openPreviousStep);
 
   async function openNextStep() {
     if (await form.trigger(fieldNames)) {
@@ -121,7 +109,7 @@ export function TournamentForm({ title, source, isEditing, publisher, publishers
         <Header
           title={title}
           backIcon={stepIndex === 0 ? 'close' : 'chevron-left'}
-          onBack={() => (stepIndex === 0 ? navigation.goBack() : setStepIndex(stepIndex - 1))}
+          onBack={openPreviousStep}
           actions={<StepDots count={STEPS.length} index={stepIndex} />}
         />
       }

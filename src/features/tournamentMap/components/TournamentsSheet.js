@@ -1,14 +1,13 @@
 import BottomSheet, { BottomSheetFlatList } from '@gorhom/bottom-sheet';
-import { useFocusEffect } from '@react-navigation/native';
 import { calculateDistanceKm } from '@rebond/functions/domain/geo';
-import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton, Row } from '../../../components';
 import { TitleBlock } from '../../../components/layout/TitleBlock';
 import { useFormat } from '../../../i18n/useFormat';
 import { createStyles, GUTTER, radii, spacing } from '../../../theme';
+import { useHardwareBack } from '../../../utils/useHardwareBack';
 import { ScheduleButton } from '../../schedule/components/ScheduleButton';
 import { TournamentCard } from '../../tournaments/components/TournamentCard';
 
@@ -40,16 +39,7 @@ export function TournamentsSheet({ tournaments, origin, onClose }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const heading = useHeading(tournaments, origin);
-
-  useFocusEffect(
-    useCallback(() => {
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        onClose();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [onClose]),
-  );
+  useHardwareBack(onClose);
 
   return (
     <BottomSheet

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { getRegion } from '@rebond/functions/domain/regions';
 import { sortBySoonest } from '@rebond/functions/domain/tournaments/ordering';
-import { useCallback, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -42,7 +42,7 @@ export function TournamentMapScreen() {
 
   // `{ tournaments, pinId }`, without `pinId` for the whole visible area.
   const [selection, setSelection] = useState(null);
-  const clearSelection = useCallback(() => setSelection(null), []);
+  const clearSelection = () => setSelection(null);
 
   const pins = useMemo(
     () => getPins(clusterIndex, viewport, width),
