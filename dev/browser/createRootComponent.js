@@ -1,4 +1,3 @@
-import { disableNetwork } from 'firebase/firestore';
 import { TextInput } from 'react-native';
 import { App } from '../../src/App';
 import { CONTROLS_STORAGE_KEY, createControls } from '../controls/createControls';
@@ -6,6 +5,7 @@ import { AccountPicker } from '../fakes/AccountPicker';
 import { createBrowserServices } from './createBrowserServices';
 import { NotificationBanner } from './NotificationBanner';
 import { PreviewPage } from './PreviewPage';
+import { trackEmulatorListeners } from './trackEmulatorListeners';
 import './page.css';
 
 const MAX_PHONE_WIDTH = 500;
@@ -21,12 +21,10 @@ function createPhoneScreen({ isFramed }) {
   });
   const { services, sendTestPush } = createBrowserServices(controls);
   const { googleSignIn, localNotifications } = services;
-  // The emulator keeps the listeners of a closed page, and reruns them all on every write.
-  const closeListeners = () => disableNetwork(services.firebase.firestore);
-  window.addEventListener('beforeunload', closeListeners);
   window.devControls = {
     ...controls,
     sendTestPush,
+    releaseListeners: trackEmulatorListeners(),
     pressNotification: localNotifications.press,
   };
 

@@ -6,14 +6,16 @@ import { AppSession } from './AppSession.mjs';
 const LOCALES = { en: 'en-GB', fr: 'fr-FR' };
 
 function presetControls(controls) {
-  if (location.href !== 'about:blank' && !sessionStorage.getItem('rebond.devControls')) {
+  if (!sessionStorage.getItem('rebond.devControls')) {
     sessionStorage.setItem('rebond.devControls', JSON.stringify(controls));
   }
 }
 
 async function closeContext(context) {
-  // Leaving the page closes its Firestore listeners, which closing the context would not.
-  await Promise.allSettled(context.pages().map((page) => page.goto('about:blank')));
+  // Closing a context fires no `pagehide` event.
+  await Promise.allSettled(
+    context.pages().map((page) => page.evaluate(() => window.devControls.releaseListeners())),
+  );
   await context.close();
 }
 
