@@ -2,20 +2,22 @@ import { paths } from '../../functions/domain/links.js';
 import { notify } from '../../functions/src/shared/notify.js';
 import { createId, sharedContext } from '../../functions/testing/emulator.js';
 
-/** Writes the notification that `follower` follows `player`, as the server does. */
-export async function notifyFollow(player, follower, currentTime = Date.now()) {
+/** Notifies `player` of a follow by `follower` at each of `times`, as the server does. */
+export async function notifyFollow(player, follower, times = [Date.now()]) {
   const batch = sharedContext.db.batch();
-  notify(
-    batch,
-    { ...sharedContext, currentTime },
-    {
-      userId: player.id,
-      eventKey: createId('follower'),
-      type: 'newFollower',
-      actorId: follower.id,
-      path: paths.player(follower.id),
-    },
-  );
+  for (const currentTime of times) {
+    notify(
+      batch,
+      { ...sharedContext, currentTime },
+      {
+        userId: player.id,
+        eventKey: createId('follower'),
+        type: 'newFollower',
+        actorId: follower.id,
+        path: paths.player(follower.id),
+      },
+    );
+  }
   await batch.commit();
 }
 

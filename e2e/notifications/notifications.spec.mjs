@@ -54,11 +54,8 @@ test('without a push service, the inbox updates and alerts in real time', async 
 
 test('mark all as read reaches beyond the first page', async ({ openApp }) => {
   const [player, follower] = await createPlayers(2);
-  await Promise.all(
-    Array.from({ length: 22 }, (_item, index) =>
-      notifyFollow(player, follower, Date.now() - index * HOUR_MS),
-    ),
-  );
+  const times = Array.from({ length: 22 }, (_time, index) => Date.now() - index * HOUR_MS);
+  await notifyFollow(player, follower, times);
   const app = await openApp(player);
   await app.press('Notifications, more than 9 unread');
 

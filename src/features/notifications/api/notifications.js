@@ -1,4 +1,6 @@
 import { inboxQuery } from '@rebond/functions/domain/queries/notifications';
+import { doc, writeBatch } from 'firebase/firestore';
+import { assertOnline } from '../../../api/errors';
 import { fetchPage, updateDocument, watchDocuments } from '../../../api/firestore';
 
 export function fetchInboxPage(firebase, userId, cursor) {
@@ -16,11 +18,16 @@ export function markAsRead(firebase, notificationId) {
 
 /** Marks every unread notification, or only those that open `path`. */
 export async function markAllAsRead(firebase, userId, path) {
+  assertOnline();
   let cursor;
   do {
     const page = await fetchPage(firebase, inboxQuery, { userId, isRead: false }, { cursor });
     const notifications = page.items.filter((item) => path === undefined || item.path === path);
-    await Promise.all(notifications.map(({ id }) => markAsRead(firebase, id)));
+    const batch = writeBatch(firebase.firestore);
+    for (const { id } of notifications) {
+      batch.update(doc(firebase.firestore, `notifications/${id}`), { isRead: true });
+    }
+    await batch.commit();
     cursor = page.nextCursor;
   } while (cursor);
 }
