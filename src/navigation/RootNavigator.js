@@ -1,6 +1,7 @@
 import { isActivePlayer } from '@rebond/functions/domain/profile';
-import { useIsRestoring } from '@tanstack/react-query';
+import { useIsRestoring, useQueryClient } from '@tanstack/react-query';
 import { AccountProvider } from '../api/AccountProvider';
+import { ErrorBoundary } from '../components';
 import { features } from '../features';
 import { useRevokedSessionCleanup } from '../features/account/hooks/useRevokedSessionCleanup';
 import { useSignedInUserId } from '../features/auth/hooks/useSignedInUserId';
@@ -43,6 +44,12 @@ function AccountNavigator() {
   );
 }
 
+/** A crash empties the cache, so that a damaged stored copy cannot crash every start. */
+function AccountErrorBoundary({ children }) {
+  const queryClient = useQueryClient();
+  return <ErrorBoundary onError={() => queryClient.clear()}>{children}</ErrorBoundary>;
+}
+
 export function RootNavigator() {
   const { isLoaded, userId } = useSignedInUserId();
   useRevokedSessionCleanup({ isLoaded, userId });
@@ -55,7 +62,9 @@ export function RootNavigator() {
   }
   return (
     <AccountProvider key={userId} userId={userId}>
-      <AccountNavigator />
+      <AccountErrorBoundary>
+        <AccountNavigator />
+      </AccountErrorBoundary>
     </AccountProvider>
   );
 }

@@ -5,13 +5,16 @@ import { useServices } from '../../services/ServicesProvider';
 import { createStyles } from '../../theme';
 import { EmptyState } from './EmptyState';
 
-export function ErrorBoundary({ children }) {
-  const { crashReporter } = useServices();
-  return (
-    <RenderErrorCatcher onError={(error) => crashReporter.reportError(error)}>
-      {children}
-    </RenderErrorCatcher>
-  );
+export function ErrorBoundary({ onError, children }) {
+  const { crashReporter, splashScreen } = useServices();
+
+  function handleError(error) {
+    crashReporter.reportError(error);
+    splashScreen.hide();
+    onError?.();
+  }
+
+  return <RenderErrorCatcher onError={handleError}>{children}</RenderErrorCatcher>;
 }
 
 class RenderErrorCatcher extends Component {

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@rebond/functions/domain/time';
-import { useQueries, useQuery } from '@tanstack/react-query';
+import { useQueries } from '@tanstack/react-query';
 import { useAccount } from '../../../api/AccountProvider';
 import { fetchUser } from '../api/players';
 import { playerKeys } from './playerKeys';
@@ -12,12 +12,6 @@ export function createUserQueryOptions(firebase, userId) {
     staleTime: 5 * MINUTE_MS,
     meta: { dependsOnResults: true },
   };
-}
-
-/** One `users` document with its loading and error states, for a screen about that player. */
-export function useUserQuery(userId) {
-  const { firebase } = useAccount();
-  return useQuery(createUserQueryOptions(firebase, userId));
 }
 
 function toPlayer(id, user) {
