@@ -8,10 +8,19 @@ function createScene(accountName, path, textKey) {
   };
 }
 
+function createLegalScene(name) {
+  return async (openApp) => {
+    const app = await openApp(null);
+    await app.press(app.t(`auth.signIn.${name}`), 'link');
+    await app.expectText(app.t(`account.${name}.summaryTitle`));
+    return app;
+  };
+}
+
 export const scenes = {
   delete: createScene('camille', '/delete-account', 'account.delete.heading'),
   'delete-sole-manager': createScene('manager', '/delete-account', 'account.delete.willBeArchived'),
   export: createScene('camille', '/export', 'account.export.heading'),
-  terms: createScene('camille', '/terms', 'account.terms.summaryTitle'),
-  privacy: createScene('camille', '/privacy', 'account.privacy.summaryTitle'),
+  terms: createLegalScene('terms'),
+  privacy: createLegalScene('privacy'),
 };

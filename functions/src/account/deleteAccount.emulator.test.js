@@ -1,4 +1,4 @@
-import { doc, updateDoc } from 'firebase/firestore';
+import { doc, setLogLevel, updateDoc } from 'firebase/firestore';
 import { createNotificationMessage } from '../../domain/notifications.js';
 import { inboxQuery } from '../../domain/queries/notifications.js';
 import { DAY_MS, MINUTE_MS } from '../../domain/time.js';
@@ -143,6 +143,7 @@ describe('a token issued before the deletion', () => {
   let client;
 
   beforeAll(async () => {
+    setLogLevel('silent');
     client = await createSignedInPlayer();
     await client.call('account', 'deleteAccount', {});
   });

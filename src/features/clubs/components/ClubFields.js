@@ -3,15 +3,14 @@ import {
   MAX_CLUB_NAME_LENGTH,
   MAX_COURT_COUNT,
 } from '@rebond/functions/domain/clubs/club';
-import { REGION_NAMES } from '@rebond/functions/domain/regions';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { IconButton, ListRow, Row, SelectField, Text } from '../../../components';
+import { IconButton, ListRow, Row, Text } from '../../../components';
 import { useFormField } from '../../../utils/useFormField';
+import { RegionField } from '../../players/components/ProfileFields';
 import { PositionField } from '../../tournamentMap/components/PositionField';
 import { FormTextField } from './FormTextField';
-
-const REGION_OPTIONS = REGION_NAMES.map((name) => ({ value: name, label: name }));
 
 function CourtCountField({ control }) {
   const { t } = useTranslation();
@@ -45,7 +44,7 @@ function CourtCountField({ control }) {
 
 export function ClubFields({ control }) {
   const { t } = useTranslation();
-  const region = useFormField(control, 'region');
+  const region = useWatch({ control, name: 'region' });
   return (
     <>
       <FormTextField
@@ -62,10 +61,10 @@ export function ClubFields({ control }) {
         placeholder={t('clubs.editor.addressPlaceholder')}
         maxLength={MAX_ADDRESS_LENGTH}
       />
-      <SelectField label={t('players.fields.region')} options={REGION_OPTIONS} {...region} />
+      <RegionField control={control} />
       <PositionField
         label={t('clubs.editor.position')}
-        region={region.value}
+        region={region}
         {...useFormField(control, 'position')}
       />
       <CourtCountField control={control} />
