@@ -12,10 +12,11 @@ function presetControls(controls) {
 }
 
 async function closeContext(context) {
-  // Closing a context fires no `pagehide` event.
-  await Promise.allSettled(
-    context.pages().map((page) => page.evaluate(() => window.devControls.releaseListeners())),
-  );
+  for (const page of context.pages()) {
+    // Closing a context fires no `pagehide` event. The SDK throws when it loses its listeners.
+    page.removeAllListeners('pageerror');
+    await page.evaluate(() => window.devControls?.releaseListeners());
+  }
   await context.close();
 }
 

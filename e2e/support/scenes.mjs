@@ -18,7 +18,7 @@ export async function loadScenes() {
   const scenes = [];
   for (const featureName of process.env.FEATURES?.split(',') ?? readdirSync(E2E_DIRECTORY)) {
     const file = new URL(`${featureName}/scenes.mjs`, E2E_DIRECTORY);
-    if (existsSync(file)) {
+    if (featureName !== 'support' && existsSync(file)) {
       const featureScenes = Object.entries((await import(file)).scenes);
       scenes.push(
         ...featureScenes.map(([name, open]) => ({ name: `${featureName}/${name}`, open })),
