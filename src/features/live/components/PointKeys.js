@@ -27,6 +27,6 @@ export function PointKeys({ teamNames, onPoint }) {
 }
 
 const styles = StyleSheet.create({
-  column: { flex: 1, maxHeight: 240 },
+  column: { flex: 1, maxHeight: 176 },
   tallKey: { minHeight: 88 },
 });
