@@ -68,8 +68,7 @@ test('offline, the feed shows from storage and a post waits', async ({ openApp }
   await createPost({ uploaderId: player.id, caption: 'Stored post' });
   const app = await openApp(player);
   await app.expectText('Stored post');
-  await app.waitForStoredText('pageParams');
-  await app.waitForStoredText('Stored post');
+  await app.waitForStoredText('"feed","home","pages"');
   await app.updateControls({ isOffline: true });
   await app.restart();
   await app.expectText('Stored post');
