@@ -1,18 +1,25 @@
 import { getSetWinner } from '@rebond/functions/domain/score';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { AvatarPair, Column, Divider, Icon, Row, Text } from '../../../components';
 import { fontFamilies, spacing } from '../../../theme';
 import { getAvatarProps } from '../../players/components/PlayerAvatar';
 import { usePlayers } from '../../players/hooks/usePlayers';
 import { useTeamName } from '../hooks/useTeamName';
 
+const MIN_WIDTH_FOR_LARGE_SIZE = 360;
 const SIZES = {
   small: {
     avatarSize: 28,
     nameVariants: { strong: 'label', dimmed: 'bodySmall' },
     gamesVariant: 'subheading',
     gamesWidth: 20,
+  },
+  medium: {
+    avatarSize: 28,
+    nameVariants: { strong: 'label', dimmed: 'bodySmall' },
+    gamesVariant: 'title',
+    gamesWidth: 18,
   },
   large: {
     avatarSize: 36,
@@ -64,7 +71,8 @@ function TeamRow({ team, userIds, sets, winner, size }) {
 
 /** The two team rows of a match. `teamA` and `teamB` are slots, and `size` is 'small' or 'large'. */
 export function Scoreboard({ teamA, teamB, sets = [], winner, size = 'small' }) {
-  const rowProps = { sets, winner, size };
+  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_LARGE_SIZE;
+  const rowProps = { sets, winner, size: size === 'large' && isNarrow ? 'medium' : size };
   return (
     <Column gap={size === 'large' ? spacing.md : spacing.sm}>
       <TeamRow team="A" userIds={teamA} {...rowProps} />

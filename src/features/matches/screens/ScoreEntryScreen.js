@@ -19,7 +19,8 @@ import { useTeamName } from '../hooks/useTeamName';
 import { getCellPosition } from '../scoreDraft';
 import { getBaseScore } from '../scoreQueue';
 
-const MIN_HEIGHT_FOR_STACKED_BUTTONS = 700;
+/** Below this window height, the grid and the buttons shrink so that an error stays in view. */
+const COMPACT_HEIGHT = 700;
 
 function ScoreForm({ match, proposedSets }) {
   const { t } = useTranslation();
@@ -27,7 +28,7 @@ function ScoreForm({ match, proposedSets }) {
   const { userId } = useAccount();
   const { haptics } = useServices();
   const { showError } = useToast();
-  const isStacked = useWindowDimensions().height >= MIN_HEIGHT_FOR_STACKED_BUTTONS;
+  const isCompact = useWindowDimensions().height < COMPACT_HEIGHT;
   const getTeamName = useTeamName();
   const playersByTeam = { A: usePlayers(match.teamA), B: usePlayers(match.teamB) };
   const teamNames = { A: getTeamName(playersByTeam.A), B: getTeamName(playersByTeam.B) };
@@ -64,10 +65,10 @@ function ScoreForm({ match, proposedSets }) {
         disabled={draft.activeIndex === null}
         onPressKey={score.pressKey}
       />
-      <View style={[styles.buttons, !isStacked && styles.buttonRow]}>
+      <View style={[styles.buttons, isCompact && styles.buttonRow]}>
         <Button
           variant="dashed"
-          icon={isStacked ? 'undo' : undefined}
+          icon={isCompact ? undefined : 'undo'}
           label={t('matches.score.undo')}
           disabled={!draft.previousDraft}
           onPress={score.undo}
@@ -76,7 +77,7 @@ function ScoreForm({ match, proposedSets }) {
           label={t(canSave ? 'matches.score.save' : 'matches.score.submit')}
           disabled={!canSave && !winner}
           onPress={sendScore}
-          style={!isStacked && styles.wideButton}
+          style={isCompact && styles.wideButton}
         />
       </View>
     </>
@@ -92,6 +93,7 @@ function ScoreForm({ match, proposedSets }) {
         playersByTeam={playersByTeam}
         draft={draft}
         invalidSetIndex={score.invalidSetIndex}
+        isCompact={isCompact}
         onSelectCell={score.selectCell}
       />
       <ScoreHint

@@ -35,7 +35,10 @@ const STATUS_ICONS = {
 /** Returns the answer of `userId` to what the match asks in its state, or null if it asks nothing. */
 function getAnswerStatus(match, userId) {
   if (['pending_validation', 'disputed'].includes(match.state)) {
-    return userId === match.submittedBy ? 'submitted' : (getVote(match, userId)?.vote ?? 'noVote');
+    const defaultStatus = match.state === 'disputed' ? null : 'noVote';
+    return userId === match.submittedBy
+      ? 'submitted'
+      : (getVote(match, userId)?.vote ?? defaultStatus);
   }
   if (['draft', 'invited'].includes(match.state)) {
     return userId === match.creatorId ? 'creator' : getInviteStatus(match, userId);
@@ -80,7 +83,14 @@ function EmptySlotRow({ match, slotIndex, actions }) {
   function renderButton() {
     if (isOpen && actions.can('join')) {
       const onPress = () => actions.joinMatch(slotIndex);
-      return <Button size="small" label={t('matches.actions.joinSlot')} onPress={onPress} />;
+      return (
+        <Button
+          size="small"
+          variant="secondary"
+          label={t('matches.actions.joinSlot')}
+          onPress={onPress}
+        />
+      );
     }
     if (actions.can('edit')) {
       const label = t('matches.actions.invite');

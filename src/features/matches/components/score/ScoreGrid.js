@@ -1,6 +1,6 @@
 import { MAX_SET_COUNT } from '@rebond/functions/domain/score';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { AvatarPair, Card, Column, Row, Text, Touchable } from '../../../../components';
 import { createStyles, radii, spacing } from '../../../../theme';
 import { getAvatarProps } from '../../../players/components/PlayerAvatar';
@@ -10,9 +10,8 @@ import { canSelectCell, getCellIndex } from '../../scoreDraft';
 
 const SET_INDEXES = Array.from({ length: MAX_SET_COUNT }, (_set, index) => index);
 const CELL_WIDTH = 50;
-const MIN_WIDTH_FOR_AVATARS = 360;
 
-function Cell({ label, gameCount, isActive, isInvalid, onPress, disabled }) {
+function Cell({ label, gameCount, isActive, isInvalid, isCompact, onPress, disabled }) {
   const styles = useStyles();
   const isFilled = gameCount !== undefined;
   return (
@@ -25,6 +24,7 @@ function Cell({ label, gameCount, isActive, isInvalid, onPress, disabled }) {
       onPress={onPress}
       style={[
         styles.cell,
+        !isCompact && styles.tallCell,
         isFilled && styles.filledCell,
         isActive && styles.activeCell,
         isInvalid && styles.invalidCell,
@@ -35,16 +35,15 @@ function Cell({ label, gameCount, isActive, isInvalid, onPress, disabled }) {
   );
 }
 
-function TeamRow({ team, players, draft, invalidSetIndex, onSelectCell }) {
+function TeamRow({ team, players, draft, invalidSetIndex, isCompact, onSelectCell }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const getPlayerName = usePlayerName();
   const name = useTeamName()(players);
-  const hasAvatars = useWindowDimensions().width >= MIN_WIDTH_FOR_AVATARS;
 
   return (
     <Row>
-      {hasAvatars && <AvatarPair avatars={players.map(getAvatarProps)} size={36} />}
+      {!isCompact && <AvatarPair avatars={players.map(getAvatarProps)} size={36} />}
       <Column gap={0} style={styles.names}>
         {players.map((player) => (
           <Text key={player.id} variant="label" numberOfLines={1}>
@@ -61,6 +60,7 @@ function TeamRow({ team, players, draft, invalidSetIndex, onSelectCell }) {
             gameCount={draft.games[cellIndex]}
             isActive={cellIndex === draft.activeIndex}
             isInvalid={setIndex === invalidSetIndex}
+            isCompact={isCompact}
             disabled={!canSelectCell(draft, cellIndex)}
             onPress={() => onSelectCell(cellIndex)}
           />
@@ -74,7 +74,11 @@ export function ScoreGrid({ playersByTeam, ...rowProps }) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <Card role="radiogroup" aria-label={t('matches.score.grid')} style={styles.card}>
+    <Card
+      role="radiogroup"
+      aria-label={t('matches.score.grid')}
+      style={[styles.card, rowProps.isCompact && styles.compactCard]}
+    >
       <Row aria-hidden>
         <View style={styles.names} />
         {SET_INDEXES.map((setIndex) => (
@@ -98,11 +102,11 @@ export function ScoreGrid({ playersByTeam, ...rowProps }) {
 
 const useStyles = createStyles((colors) => ({
   card: { gap: spacing.sm, paddingTop: spacing.md },
+  compactCard: { gap: spacing.xs, paddingTop: spacing.sm, paddingBottom: spacing.sm },
   names: { flex: 1 },
   setLabel: { width: CELL_WIDTH },
   cell: {
     width: CELL_WIDTH,
-    minHeight: 56,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.md,
@@ -110,6 +114,7 @@ const useStyles = createStyles((colors) => ({
     borderStyle: 'dashed',
     borderColor: colors.border,
   },
+  tallCell: { minHeight: 56 },
   filledCell: { borderStyle: 'solid', backgroundColor: colors.inset },
   activeCell: {
     borderWidth: 2,
