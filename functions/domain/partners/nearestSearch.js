@@ -55,6 +55,44 @@ async function readCell({ origin, fetchRange }, cell, pageSize) {
   return { candidates, cells };
 }
 
+function findLastGeohash(documents, initialGeohash = '') {
+  return documents.reduce((last, { geohash }) => (geohash > last ? geohash : last), initialGeohash);
+}
+
+/** One read often shows that every cell after `lastReadGeohash` is empty, which ends a list sooner. */
+async function removeEmptyTail({ fetchRange }, cells, lastReadGeohash) {
+  const getFirstGeohash = (cell) => getGeohashRange(cell).firstGeohash;
+  const tailCells = cells.filter((cell) => getFirstGeohash(cell) > lastReadGeohash);
+  if (tailCells.length <= PARALLEL_CELL_COUNT) {
+    return cells;
+  }
+  const [firstGeohash] = tailCells.map(getFirstGeohash).sort();
+  const documents = await fetchRange({ ...getGeohashRange(WORLD_CELL), firstGeohash, pageSize: 1 });
+  return documents.length > 0 ? cells : cells.filter((cell) => !tailCells.includes(cell));
+}
+
+/** Reads `nearCells` and returns the next state: `{ candidates, cells, lastReadGeohash }`. */
+async function readCells(search, state, nearCells, pageSize) {
+  const results = await Promise.all(nearCells.map((cell) => readCell(search, cell, pageSize)));
+  const documents = results.flatMap((result) => result.candidates);
+  const lastReadGeohash = findLastGeohash(documents, state.lastReadGeohash);
+  const cells = sortByDistance([
+    ...state.cells.filter((cell) => !nearCells.includes(cell)),
+    ...results.flatMap((result) => result.cells),
+  ]);
+  return {
+    candidates: sortByDistance([...state.candidates, ...documents]),
+    cells: documents.length > 0 ? cells : await removeEmptyTail(search, cells, lastReadGeohash),
+    lastReadGeohash,
+  };
+}
+
+/** Returns the unread cells that may hold one of the next `pageSize` documents, nearest first. */
+function getNearCells({ candidates, cells }, pageSize) {
+  const radiusKm = candidates[pageSize - 1]?.distanceKm ?? Infinity;
+  return cells.filter((cell) => cell.distanceKm < radiusKm).slice(0, PARALLEL_CELL_COUNT);
+}
+
 /**
  * Resolves `{ items, nextCursor }`: the next `pageSize` documents by distance from `origin`, each
  * with its `distanceKm`. `fetchRange({ firstGeohash, lastGeohash, cursor, pageSize })` resolves the
@@ -62,30 +100,18 @@ async function readCell({ origin, fetchRange }, cell, pageSize) {
  */
 export async function findNearestPage({ cursor, pageSize, ...search }) {
   // The first read is the only one when few documents match.
-  let { candidates, cells } = cursor ?? (await readCell(search, WORLD_CELL, pageSize));
-
-  for (;;) {
-    candidates = sortByDistance(candidates);
-    const radiusKm = candidates[pageSize - 1]?.distanceKm ?? Infinity;
-    const nearCells = sortByDistance(cells)
-      .filter((cell) => cell.distanceKm < radiusKm)
-      .slice(0, PARALLEL_CELL_COUNT);
-    if (nearCells.length === 0) {
-      break;
-    }
-    const results = await Promise.all(
-      nearCells.map((cell) => readCell(search, cell, CELL_PAGE_SIZE)),
-    );
-    candidates = [...candidates, ...results.flatMap((result) => result.candidates)];
-    cells = [
-      ...cells.filter((cell) => !nearCells.includes(cell)),
-      ...results.flatMap((result) => result.cells),
-    ];
+  let state =
+    cursor ?? (await readCells(search, { candidates: [], cells: [] }, [WORLD_CELL], pageSize));
+  let nearCells = getNearCells(state, pageSize);
+  while (nearCells.length > 0) {
+    state = await readCells(search, state, nearCells, CELL_PAGE_SIZE);
+    nearCells = getNearCells(state, pageSize);
   }
 
-  const hasMore = candidates.length > pageSize || cells.length > 0;
+  const candidates = state.candidates.slice(pageSize);
+  const hasMore = candidates.length > 0 || state.cells.length > 0;
   return {
-    items: candidates.slice(0, pageSize),
-    nextCursor: hasMore ? { candidates: candidates.slice(pageSize), cells } : null,
+    items: state.candidates.slice(0, pageSize),
+    nextCursor: hasMore ? { ...state, candidates } : null,
   };
 }
