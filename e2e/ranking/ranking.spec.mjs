@@ -12,7 +12,7 @@ const getOwnEntry = (app, rankPattern, points) =>
 test('an unranked player validates a match and sees their points, ranks, chart and explanation', async ({
   openApp,
 }) => {
-  const club = await createClub();
+  const club = await createClub({ managerIds: [] });
   const players = await createPlayers(4, { homeClubId: club.id });
   const [winner, , player] = players;
   const follow = { targetType: 'user', targetId: winner.id, isFollowing: true };
@@ -49,7 +49,8 @@ test('a validation that happened while the app was closed shows once', async ({ 
   const players = await createPlayers(4);
   const app = await openApp(players[0], { path: '/ranking' });
   await app.expectText('Play a validated match to get ranked');
-  await app.open('about:blank');
+  await app.page.route('/closed', (route) => route.fulfill({ contentType: 'text/html' }));
+  await app.open('/closed');
   await validateNewMatch(players);
 
   await app.open('/ranking');
@@ -62,7 +63,7 @@ test('a validation that happened while the app was closed shows once', async ({ 
 });
 
 test('a player far down the board jumps to their position and back', async ({ openApp }) => {
-  const club = await createClub();
+  const club = await createClub({ managerIds: [] });
   const createMember = (points) => createPlayer({ homeClubId: club.id, isRanked: true, points });
   const members = await Promise.all(
     Array.from({ length: 45 }, (_item, index) => createMember(900 - index)),

@@ -75,7 +75,11 @@ export function ProgressCard({ standing, scope, friends }) {
           <CardAction
             icon="dots-horizontal"
             trailingIcon="close"
-            text={`${comparedName} ${comparedEntry ? formatNumber(comparedEntry.points) : ''}`}
+            text={
+              comparedEntry
+                ? `${comparedName} · ${formatNumber(comparedEntry.points)}`
+                : comparedName
+            }
             label={t('ranking.compare.stop', { name: comparedName })}
             onPress={() => setComparedId(null)}
           />

@@ -155,6 +155,6 @@ export function ProgressChart({ progress, comparedProgress, selectedIndex = null
 const useStyles = createStyles((colors) => ({
   // Touches land on the chart itself, so `locationX` is relative to it.
   chart: { gap: spacing.xs, paddingTop: spacing.xs, pointerEvents: 'box-only' },
-  plot: { height: PLOT_HEIGHT, overflow: 'hidden' },
+  plot: { height: PLOT_HEIGHT },
   cursor: { position: 'absolute', top: 0, bottom: 0, width: 1, backgroundColor: colors.border },
 }));
