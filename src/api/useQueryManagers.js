@@ -15,5 +15,7 @@ export function useQueryManagers() {
       );
       return () => subscription.remove();
     });
+    // The manager stops listening when it has no subscriber, as on the sign-in screen.
+    return onlineManager.subscribe(() => {});
   }, [network]);
 }
