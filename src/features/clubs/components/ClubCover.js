@@ -6,6 +6,8 @@ import { ClubLogo } from './ClubLogo';
 import { ClubStatusBadge } from './ClubStatusBadge';
 import { CoverImage } from './CoverImage';
 
+const LONG_NAME_LENGTH = 24;
+
 export function ClubCover({ club }) {
   const styles = useStyles();
   const { colors } = useTheme();
@@ -14,7 +16,7 @@ export function ClubCover({ club }) {
       <CoverImage club={club} />
       <LinearGradient
         colors={[colors.transparent, colors.mediaOverlay, colors.mediaBackground]}
-        locations={[0.2, 0.6, 1]}
+        locations={[0.15, 0.55, 1]}
         style={StyleSheet.absoluteFill}
       />
       <Row justify="flex-end">
@@ -23,7 +25,11 @@ export function ClubCover({ club }) {
       <Row gap={spacing.md}>
         <ClubLogo club={club} size={68} ring="accent" />
         <Column gap={2} style={styles.names}>
-          <Text role="heading" variant="title" color="onMedia">
+          <Text
+            role="heading"
+            variant={club.name.length > LONG_NAME_LENGTH ? 'subheading' : 'title'}
+            color="onMedia"
+          >
             {club.name}
           </Text>
           <Text variant="bodySmall" color="onMediaSecondary">

@@ -13,6 +13,7 @@ export function ReportSheet({ isVisible, onClose, targetType, targetId }) {
   });
   const reason = useFormField(control, 'reason');
   const { onChange: setComment, ...comment } = useFormField(control, 'comment');
+  const isCommentRequired = reason.value === 'other';
 
   return (
     <Sheet
@@ -39,9 +40,12 @@ export function ReportSheet({ isVisible, onClose, targetType, targetId }) {
           />
         ))}
       </Column>
+      {/* Remounting focuses the field, which a small screen would otherwise hide. */}
       <TextField
+        key={String(isCommentRequired)}
+        autoFocus={isCommentRequired}
         multiline
-        label={t(reason.value === 'other' ? 'safety.report.comment' : 'safety.report.optional')}
+        label={t(isCommentRequired ? 'safety.report.comment' : 'safety.report.optional')}
         maxLength={MAX_REPORT_COMMENT_LENGTH}
         onChangeText={setComment}
         {...comment}
