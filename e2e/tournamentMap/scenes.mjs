@@ -1,6 +1,6 @@
 import { getDemoAccount } from '../support/scenes.mjs';
 
-const getListButton = (app) => app.getButton(/^(See|Voir les) \d+/);
+const getListButton = (app) => app.getButton(/^(See|Voir les) \d/);
 
 async function openMap(openApp, controls) {
   const app = await openApp(getDemoAccount('camille'), { path: '/map', controls });

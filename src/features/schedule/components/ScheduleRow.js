@@ -94,7 +94,7 @@ export function ScheduleRow({ entry }) {
   const formatDateRange = useFormatDateRange();
   const currentTime = useCurrentTime();
   const { data: tournament } = useTournamentQuery(entry.tournamentId);
-  const phaseLabel = usePhaseLabel(entry.tournament);
+  const phaseLabel = usePhaseLabel(entry.tournament, 'short');
   const { name, startDate, endDate, venueText } = entry.tournament;
   const isActive = Boolean(tournament) && isSchedulable(tournament, currentTime);
   const menu = (

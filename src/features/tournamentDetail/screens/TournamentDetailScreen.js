@@ -12,7 +12,6 @@ import {
   QueryState,
   Screen,
   SectionLabel,
-  StatStrip,
 } from '../../../components';
 import { useCurrentTime } from '../../../utils/useCurrentTime';
 import { ReminderSection } from '../../schedule/components/ReminderSection';
@@ -20,6 +19,7 @@ import { useCalendarExport } from '../../schedule/hooks/useCalendarExport';
 import { MapPreview } from '../../tournamentMap/components/MapPreview';
 import { DetailFooter } from '../components/DetailFooter';
 import { FactsCard } from '../components/FactsCard';
+import { FormatStrip } from '../components/FormatStrip';
 import { RegistrationSection } from '../components/RegistrationSection';
 import { TournamentHero } from '../components/TournamentHero';
 import { useTournamentQuery } from '../hooks/useTournamentQuery';
@@ -47,19 +47,7 @@ function TournamentDetail({ tournament }) {
       footer={<DetailFooter tournament={tournament} isOpen={isOpen} reminder={preferredReminder} />}
     >
       {!isOpen && <ClosedNotice tournament={tournament} />}
-      <StatStrip
-        items={[
-          {
-            label: t('tournamentDetail.level'),
-            value: t(`tournaments.levels.${tournament.level}`),
-          },
-          {
-            label: t('tournamentDetail.surface'),
-            value: t(`tournaments.surfaces.${tournament.surface}`),
-          },
-          { label: t('tournamentDetail.federation'), value: tournament.federation },
-        ]}
-      />
+      <FormatStrip tournament={tournament} />
       <FactsCard tournament={tournament} />
       {tournament.isSample && <Notice message={t('tournamentDetail.notices.sample')} />}
       {isOpen && (

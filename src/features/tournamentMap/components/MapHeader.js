@@ -12,7 +12,8 @@ export function MapHeader({ title, actions, children }) {
     <View style={[styles.header, { paddingTop: insets.top }]}>
       <FocusedStatusBar isOnDarkBackground={isDark} />
       <LinearGradient
-        colors={[`${colors.background}F2`, `${colors.background}CC`, `${colors.background}00`]}
+        colors={[colors.background, `${colors.background}F2`, `${colors.background}00`]}
+        locations={[0, 0.6, 1]}
         style={styles.fade}
       />
       <Header title={title} actions={actions} />

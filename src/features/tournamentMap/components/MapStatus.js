@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { useErrorMessage } from '../../../api/useErrorMessage';
 import { Button, Notice } from '../../../components';
+import { useFormat } from '../../../i18n/useFormat';
 
 /** What the visible area holds, and the next action. `query` is the catalog's. */
 export function MapStatus({ query, count, hasFilters, onOpenList, onClearFilters, onWiden }) {
   const { t } = useTranslation();
+  const { formatNumber } = useFormat();
   const getErrorMessage = useErrorMessage();
 
   if (query.data === undefined) {
@@ -36,7 +38,7 @@ export function MapStatus({ query, count, hasFilters, onOpenList, onClearFilters
   }
   return (
     <Button
-      label={t('tournamentMap.showList', { count })}
+      label={t('tournamentMap.showList', { count, countText: formatNumber(count) })}
       icon="format-list-bulleted"
       variant="inverse"
       onPress={onOpenList}

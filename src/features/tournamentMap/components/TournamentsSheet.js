@@ -16,17 +16,18 @@ const SNAP_POINTS = ['44%', '100%'];
 
 function useHeading(tournaments, origin) {
   const { t } = useTranslation();
-  const { formatDistance } = useFormat();
-  const countText = t('tournamentMap.count', { count: tournaments.length });
+  const { formatDistance, formatNumber } = useFormat();
+  const count = tournaments.length;
+  const total = t('tournamentMap.count', { count, countText: formatNumber(count) });
   const [first] = tournaments;
   const isOneVenue = tournaments.every(
     ({ venueText, city }) => venueText === first.venueText && city === first.city,
   );
   if (!isOneVenue) {
-    return { title: t('tournamentMap.area'), subtitle: countText };
+    return { title: t('tournamentMap.area'), subtitle: total };
   }
   const distance = formatDistance(calculateDistanceKm(origin, first));
-  return { title: first.venueText, subtitle: `${first.city} · ${distance} · ${countText}` };
+  return { title: first.venueText, subtitle: `${first.city} · ${distance} · ${total}` };
 }
 
 function SheetBackground({ style }) {

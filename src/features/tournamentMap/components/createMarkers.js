@@ -5,7 +5,7 @@ function getPinLabel(t, { count, tournaments }) {
     return t('tournamentMap.cluster', { count });
   }
   const [{ name, venueText }] = tournaments;
-  return `${venueText}, ${count === 1 ? name : t('tournamentMap.count', { count })}`;
+  return `${venueText}, ${count === 1 ? name : t('tournamentMap.count', { count, countText: count })}`;
 }
 
 /** Returns the `markers` of a `MapView`: one for each of `pins`, and the player's `position`. */
