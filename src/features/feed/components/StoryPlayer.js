@@ -128,7 +128,7 @@ function TextCard({ caption }) {
   const variant = caption.length <= MAX_LARGE_TEXT_LENGTH ? 'title' : 'label';
   return (
     <View style={styles.textCard}>
-      <Text variant={variant} color="onAccent" align="center" adjustsFontSizeToFit>
+      <Text variant={variant} color="mediaBackground" align="center" adjustsFontSizeToFit>
         {caption}
       </Text>
     </View>
@@ -150,6 +150,6 @@ const useStyles = createStyles((colors) => ({
     flexShrink: 1,
     padding: spacing.lg,
     borderRadius: radii.lg,
-    backgroundColor: colors.accent,
+    backgroundColor: colors.onMedia,
   },
 }));

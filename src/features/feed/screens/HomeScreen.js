@@ -75,5 +75,5 @@ export function HomeScreen() {
 }
 
 const styles = StyleSheet.create({
-  pillArea: { position: 'absolute', top: spacing.sm, alignSelf: 'center' },
+  pillArea: { position: 'absolute', bottom: spacing.lg, alignSelf: 'center' },
 });
