@@ -12,9 +12,9 @@ const GRID_STEP_DEGREES = 0.02;
 
 const createdPlayers = [];
 
-/** Each test has a region to itself, at a level that no other test uses. */
+/** The player is deleted after the test, so that a later run does not list them. */
 async function createRegionPlayer(region, fields) {
-  const player = await createPlayer({ region, level: 6.5, ...fields });
+  const player = await createPlayer({ region, level: 6.5, displayName: 'Viewer', ...fields });
   createdPlayers.push(player);
   return player;
 }
@@ -28,6 +28,12 @@ async function getListedNames(app) {
         .map((button) => button.ariaLabel),
     );
   return labels.map((label) => label.replace(/^Invite | to a match$/g, ''));
+}
+
+/** Other tests may have players in the same region. */
+async function getListedTestNames(app) {
+  const testNames = createdPlayers.map(({ displayName }) => displayName);
+  return (await getListedNames(app)).filter((name) => testNames.includes(name));
 }
 
 test.afterEach(() =>
@@ -61,7 +67,7 @@ test('partners are listed nearest first across pages, then without a location', 
   const app = await openApp(player, { path: '/partners', viewport: { width: 390, height: 4000 } });
 
   await expect
-    .poll(() => getListedNames(app))
+    .poll(() => getListedTestNames(app))
     .toEqual([...nearbyPlayers.map(({ displayName }) => displayName), 'Unlocated']);
 });
 
@@ -77,12 +83,12 @@ test('the side and level filters narrow and widen the list', async ({ openApp })
   const app = await openApp(player, { path: '/partners' });
 
   await app.press('Left', 'checkbox');
-  await expect.poll(() => getListedNames(app)).toEqual(['Left', 'Both']);
+  await expect.poll(() => getListedTestNames(app)).toEqual(['Left', 'Both']);
 
   await app.press('Level 6.0–7.0');
   await app.press('Lower the minimum level');
   await app.press('Apply');
-  await expect.poll(() => getListedNames(app)).toEqual(['Left', 'Both', 'Lower level']);
+  await expect.poll(() => getListedTestNames(app)).toEqual(['Left', 'Both', 'Lower level']);
 });
 
 test('a player found by name is followed and lists the follower', async ({ openApp }) => {

@@ -1,6 +1,6 @@
 import { LEVELS } from '@rebond/functions/domain/profile';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, Notice, PagedList, SectionLabel } from '../../../components';
+import { EmptyState, Notice, PagedList, SectionLabel, Text } from '../../../components';
 import { useCurrentPlayer } from '../../players/hooks/useCurrentPlayer';
 import { useLocationActions } from '../hooks/useLocationActions';
 import { usePartners } from '../hooks/usePartners';
@@ -48,7 +48,11 @@ export function PartnerList({ filters, defaultRange, onChangeFilters }) {
       {players.length > 0 && (
         <SectionLabel
           title={t(isSharingLocation ? 'profile.partners.nearest' : 'profile.partners.mostActive')}
-          trailing={region}
+          trailing={
+            <Text variant="caption" color="textSecondary" align="right">
+              {region}
+            </Text>
+          }
         />
       )}
     </>
