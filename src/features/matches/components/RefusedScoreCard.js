@@ -4,7 +4,7 @@ import { getMatchWinner } from '@rebond/functions/domain/score';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../../api/AccountProvider';
 import { useErrorMessage } from '../../../api/useErrorMessage';
-import { Button, Card, Divider, Notice, SectionLabel } from '../../../components';
+import { Button, Card, Column, Divider, Notice, SectionLabel } from '../../../components';
 import { createStyles, spacing } from '../../../theme';
 import { useMatchQuery } from '../hooks/useMatchQuery';
 import { useScoreQueue } from '../hooks/useScoreQueue';
@@ -45,18 +45,21 @@ export function RefusedScoreCard({ entry }) {
           <LabelledScore title={t('matches.queue.savedScore')} score={match} />
         </>
       )}
-      {canResend && (
-        <Button label={t('matches.queue.resend')} onPress={() => resendEntry(match, entry)} />
-      )}
-      <Button
-        variant="secondary"
-        label={t(hasOtherScore ? 'matches.queue.keepSaved' : 'matches.queue.dismiss')}
-        onPress={() => dismissEntry(entry)}
-      />
+      <Column style={styles.buttons}>
+        {canResend && (
+          <Button label={t('matches.queue.resend')} onPress={() => resendEntry(match, entry)} />
+        )}
+        <Button
+          variant="secondary"
+          label={t(hasOtherScore ? 'matches.queue.keepSaved' : 'matches.queue.dismiss')}
+          onPress={() => dismissEntry(entry)}
+        />
+      </Column>
     </Card>
   );
 }
 
 const useStyles = createStyles((colors) => ({
+  buttons: { paddingTop: spacing.sm },
   card: { gap: spacing.sm, padding: spacing.md, borderColor: colors.error },
 }));
