@@ -24,9 +24,19 @@ export async function readStoredShards({ storage }) {
   return results.filter(({ status }) => status === 'fulfilled').map(({ value }) => value);
 }
 
+async function downloadShards({ firebase, storage, crashReporter }, shardIds) {
+  const documents = await fetchShards(firebase, shardIds);
+  const deviceStorage = getDeviceStorage(storage);
+  // On a full disk the catalog still serves this session.
+  await Promise.all(
+    documents.map((shard) => deviceStorage.write(getRowName(shard.shardId), shard)),
+  ).catch((error) => crashReporter.reportError(error));
+  return documents.map(parseShard);
+}
+
 /** Fetches and stores the shards that changed. Resolves `knownShards` itself when none did. */
-export async function syncShards({ firebase, storage, crashReporter }, knownShards) {
-  const versions = await fetchShardVersions(firebase);
+export async function syncShards(services, knownShards) {
+  const versions = await fetchShardVersions(services.firebase);
   const currentShards = knownShards.filter(({ shardId, version }) => versions[shardId] === version);
   const changedIds = Object.keys(versions).filter(
     (changedId) => !currentShards.some(({ shardId }) => shardId === changedId),
@@ -35,14 +45,8 @@ export async function syncShards({ firebase, storage, crashReporter }, knownShar
     return knownShards;
   }
 
-  const deviceStorage = getDeviceStorage(storage);
-  for (const shardIds of splitIntoChunks(changedIds, MAX_DISJUNCTION_COUNT)) {
-    const documents = await fetchShards(firebase, shardIds);
-    currentShards.push(...documents.map(parseShard));
-    // On a full disk the catalog still serves this session.
-    await Promise.all(
-      documents.map((shard) => deviceStorage.write(getRowName(shard.shardId), shard)),
-    ).catch((error) => crashReporter.reportError(error));
-  }
-  return currentShards;
+  const changedShards = await Promise.all(
+    splitIntoChunks(changedIds, MAX_DISJUNCTION_COUNT).map((ids) => downloadShards(services, ids)),
+  );
+  return [...currentShards, ...changedShards.flat()];
 }

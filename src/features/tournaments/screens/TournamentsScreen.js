@@ -1,7 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Header, IconButton, Notice, Screen } from '../../../components';
-import { useCanPublishTournaments } from '../../tournamentEditor/hooks/useCanPublishTournaments';
+import { Header, Notice, Screen } from '../../../components';
+import { HeaderActions } from '../components/HeaderActions';
 import { NoResults } from '../components/NoResults';
 import { RecentSearches } from '../components/RecentSearches';
 import { ResultSummary } from '../components/ResultSummary';
@@ -10,33 +9,6 @@ import { TournamentList } from '../components/TournamentList';
 import { useListSettings } from '../hooks/useListSettings';
 import { useSearchInput } from '../hooks/useSearchInput';
 import { useTournamentList } from '../hooks/useTournamentList';
-
-function HeaderActions() {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const canPublish = useCanPublishTournaments();
-  return (
-    <>
-      {canPublish && (
-        <IconButton
-          icon="clipboard-edit-outline"
-          label={t('tournamentEditor.mine.title')}
-          onPress={() => navigation.push('MyTournaments')}
-        />
-      )}
-      <IconButton
-        icon="calendar-month"
-        label={t('schedule.title')}
-        onPress={() => navigation.push('Schedule')}
-      />
-      <IconButton
-        icon="map-outline"
-        label={t('tournaments.list.openMap')}
-        onPress={() => navigation.push('TournamentMap')}
-      />
-    </>
-  );
-}
 
 export function TournamentsScreen() {
   const { t } = useTranslation();
