@@ -15,7 +15,7 @@ test('without the location permission the map shows the region and no radius', a
     path: '/tournaments',
     controls: { deniedPermissions: ['location'] },
   });
-  await app.press(app.t('tournaments.actions.map'));
+  await app.press(app.t('tournaments.list.openMap'));
 
   await expect(app.getByRole('heading', 'Corse')).toBeVisible();
   await expect(app.getButton('Surface')).toBeVisible();
