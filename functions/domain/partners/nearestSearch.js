@@ -11,9 +11,9 @@ import {
   WORLD_CELL,
 } from './geohashCells.js';
 
-const CELL_PAGE_SIZE = 10;
-const PARALLEL_CELL_COUNT = 4;
-const MIN_CELL_HEIGHT_KM = 1.3;
+const CELL_PAGE_SIZE = 4;
+const PARALLEL_CELL_COUNT = 8;
+const MIN_CELL_HEIGHT_KM = 0.7;
 const MAX_HEIGHT_TO_DISTANCE_RATIO = 2;
 
 function sortByDistance(items) {
