@@ -1,5 +1,4 @@
 export { CourtIllustration } from './artwork/CourtIllustration';
-export { CourtLines } from './artwork/CourtLines';
 export { Logo } from './artwork/Logo';
 export { Wordmark } from './artwork/Wordmark';
 export { Button } from './controls/Button';
@@ -46,7 +45,6 @@ export { ShareCardSheet } from './overlays/ShareCardSheet';
 export { Sheet } from './overlays/Sheet';
 export { EmptyState } from './states/EmptyState';
 export { ErrorBoundary } from './states/ErrorBoundary';
-export { ErrorState } from './states/ErrorState';
 export { Notice } from './states/Notice';
 export { OfflineBanner } from './states/OfflineBanner';
 export { PagedList } from './states/PagedList';

@@ -1,4 +1,5 @@
 import '@shopify/flash-list/jestSetup';
+import { notifyManager } from '@tanstack/react-query';
 import 'react-native-gesture-handler/jestSetup';
 import { setUpTests } from 'react-native-reanimated';
 
@@ -28,3 +29,5 @@ jest.mock(
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 
 setUpTests();
+// By default query updates wait for a timer, which fires outside `act`.
+notifyManager.setScheduler(queueMicrotask);

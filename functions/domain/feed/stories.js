@@ -1,6 +1,6 @@
 import { compareNewestFirst } from './timeline.js';
 
-export function getAuthorKey({ authorType, authorId }) {
+function getAuthorKey({ authorType, authorId }) {
   return `${authorType}/${authorId}`;
 }
 

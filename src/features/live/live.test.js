@@ -1,6 +1,6 @@
 import { AppError } from '@rebond/functions/domain/AppError';
 import { EMPTY_RELATIONS } from '@rebond/functions/domain/profile';
-import { notifyManager, onlineManager } from '@tanstack/react-query';
+import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { View } from 'react-native';
 import { buildGames, buildLiveSession } from '../../../functions/testing/buildLiveSession';
@@ -23,7 +23,6 @@ import { LiveViewerScreen } from './screens/LiveViewerScreen';
 jest.mock('./api/liveSessions');
 jest.mock('../matches/api/matches');
 jest.mock('../players/api/players');
-notifyManager.setScheduler(queueMicrotask);
 
 const [nora, ...players] = ['Nora', 'Camille', 'Léo', 'Hugo', 'Inès'].map((displayName, index) =>
   buildPlayer({ id: `player-${index}`, displayName }),

@@ -1,6 +1,5 @@
 import { EMPTY_RELATIONS } from '@rebond/functions/domain/profile';
 import { DAY_MS } from '@rebond/functions/domain/time';
-import { notifyManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { PAGE_SIZE } from '../../api/firestore';
 import { createTestServices } from '../../testing/createTestServices';
@@ -21,9 +20,6 @@ jest.mock('./api/notifications');
 jest.mock('./api/settings');
 jest.mock('./hooks/useOpenPath');
 jest.mock('../players/api/players', () => ({ watchRelations: () => () => () => {} }));
-
-// Query updates then render inside the `act` call that causes them.
-notifyManager.setScheduler(queueMicrotask);
 
 const openPath = jest.fn();
 let unreadListeners;

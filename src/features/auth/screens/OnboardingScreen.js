@@ -1,9 +1,9 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler } from 'react-native';
 import { useErrorMessage } from '../../../api/useErrorMessage';
 import { Button, Column, Header, Notice, Screen, StepDots, Text } from '../../../components';
 import { spacing } from '../../../theme';
+import { useHardwareBack } from '../../../utils/useHardwareBack';
 import { ONBOARDING_STEPS } from '../components/onboardingSteps';
 import { useEndSession } from '../hooks/useEndSession';
 import { useOnboarding } from '../hooks/useOnboarding';
@@ -42,13 +42,8 @@ export function OnboardingScreen() {
   const [stepIndex, setStepIndex] = useState(0);
   const { name, fieldNames, Content } = ONBOARDING_STEPS[stepIndex];
 
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      setStepIndex(Math.max(0, stepIndex - 1));
-      return stepIndex > 0;
-    });
-    return () => subscription.remove();
-  }, [stepIndex]);
+  const openPreviousStep = stepIndex > 0 ? () => setStepIndex(stepIndex - 1) : undefined;
+  useHardwareBack(openPreviousStep);
 
   async function openNextStep() {
     if (await form.trigger(fieldNames)) {
@@ -62,7 +57,7 @@ export function OnboardingScreen() {
       isScrollable
       header={
         <Header
-          onBack={() => (stepIndex === 0 ? endSession() : setStepIndex(stepIndex - 1))}
+          onBack={openPreviousStep ?? (() => endSession())}
           actions={<StepDots count={ONBOARDING_STEPS.length} index={stepIndex} />}
         />
       }

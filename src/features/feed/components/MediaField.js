@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, IconButton, Row } from '../../../components';
 import { createStyles, radii, spacing } from '../../../theme';
-import { useIsScreenActive } from '../hooks/useIsScreenActive';
+import { useIsScreenActive } from '../../../utils/useIsScreenActive';
 import { useMediaPreparation } from '../hooks/useMediaPreparation';
 import { Media } from './Media';
 

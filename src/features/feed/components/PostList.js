@@ -1,7 +1,7 @@
 import { useCallback, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { PagedList } from '../../../components';
-import { useIsScreenActive } from '../hooks/useIsScreenActive';
+import { useIsScreenActive } from '../../../utils/useIsScreenActive';
 import { PostCard } from './PostCard';
 import { PostMenu } from './PostMenu';
 

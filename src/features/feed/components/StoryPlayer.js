@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CourtIllustration, IconButton, Row, Text, Touchable } from '../../../components';
 import { createStyles, radii, spacing } from '../../../theme';
-import { useIsScreenActive } from '../hooks/useIsScreenActive';
+import { useIsScreenActive } from '../../../utils/useIsScreenActive';
 import { AuthorLink } from './AuthorLink';
 import { LinkedMatch } from './LinkedMatch';
 import { Media } from './Media';

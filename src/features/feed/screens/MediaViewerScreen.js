@@ -4,7 +4,7 @@ import { IconButton, Row } from '../../../components';
 import { Media } from '../components/Media';
 import { MediaScreen } from '../components/MediaScreen';
 import { SwipeDownArea } from '../components/SwipeDownArea';
-import { useIsScreenActive } from '../hooks/useIsScreenActive';
+import { useIsScreenActive } from '../../../utils/useIsScreenActive';
 
 /** A post's photo uncropped, or its video with sound. */
 export function MediaViewerScreen() {

@@ -8,7 +8,7 @@ import { feedKeys } from '../hooks/feedKeys';
 
 const RELATIONS = { ...EMPTY_RELATIONS, followedUserIds: ['leo'] };
 
-export const AUTHOR_CHUNKS = createAuthorChunks('camille', RELATIONS);
+const AUTHOR_CHUNKS = createAuthorChunks('camille', RELATIONS);
 
 export function buildPost({ id = 'post', createdAt = Date.now(), ...fields } = {}) {
   return { ...createPostFields({ uploaderId: 'leo', caption: id }), id, createdAt, ...fields };

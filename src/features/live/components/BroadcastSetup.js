@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { Button, Card, Row, SegmentedControl, Text, useToast } from '../../../components';
 import { useServices } from '../../../services/ServicesProvider';
 import { spacing } from '../../../theme';
-import { useIsScreenActive } from '../../feed/hooks/useIsScreenActive';
+import { useIsScreenActive } from '../../../utils/useIsScreenActive';
 import { useStartBroadcast } from '../hooks/useStartBroadcast';
 import { useTeamNames } from '../hooks/useTeamNames';
 import { CameraButton } from './CameraButton';

@@ -1,7 +1,7 @@
 import { SECOND_MS } from '@rebond/functions/domain/time';
 import { useEffect, useState } from 'react';
 import { useServices } from '../../../services/ServicesProvider';
-import { useIsScreenActive } from '../../feed/hooks/useIsScreenActive';
+import { useIsScreenActive } from '../../../utils/useIsScreenActive';
 
 const RECONNECT_DELAY_MS = 2 * SECOND_MS;
 const DISCONNECTED = { VideoView: null, isReconnecting: false };

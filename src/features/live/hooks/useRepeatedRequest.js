@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useIsOnline } from '../../../api/useIsOnline';
-import { useIsScreenActive } from '../../feed/hooks/useIsScreenActive';
+import { useIsScreenActive } from '../../../utils/useIsScreenActive';
 
 /**
  * While the screen is in front and online, calls `sendRequest` at once and every `intervalMs`.

@@ -1,4 +1,3 @@
-import { notifyManager } from '@tanstack/react-query';
 import { buildMatch } from '../../../../functions/testing/buildMatch';
 import { createScopedStorage } from '../../../api/scopedStorage';
 import { createMemoryStorage } from '../../../testing/createTestServices';
@@ -6,9 +5,6 @@ import { buildPlayer, renderWithProviders } from '../../../testing/renderWithPro
 import { playerKeys } from '../../players/hooks/playerKeys';
 import { matchKeys } from '../hooks/matchKeys';
 import { SCORE_QUEUE } from '../scoreQueue';
-
-// By default query updates wait for a timer, which fires outside `act`.
-notifyManager.setScheduler(queueMicrotask);
 
 export const PLAYERS = {
   camille: buildPlayer({ id: 'camille', displayName: 'Camille Martin' }),

@@ -1,0 +1,108 @@
+// The network fails at the worst moment: after the server has applied a write, before its response.
+import { createId, readDocument, sharedContext } from '../../functions/testing/emulator.js';
+import { createPlayer } from '../../functions/testing/players.js';
+import { chooseRegion } from '../auth/onboarding.mjs';
+import { createMatchWithPlayers, pressKeys } from '../matches/steps.mjs';
+import { expect, test } from '../support/fixtures.mjs';
+
+/** Presses `buttonName` and resolves once the server has run its command and the app is offline. */
+async function pressAndLoseResponse(app, buttonName) {
+  const lostResponse = new Promise((resolve) => {
+    const dropResponse = async (route) => {
+      await route.fetch();
+      await app.updateControls({ isOffline: true });
+      await route.abort();
+      resolve();
+    };
+    app.page.route('**/rebond-*', dropResponse, { times: 1 });
+  });
+  await app.press(buttonName);
+  await lostResponse;
+}
+
+async function restartOnline(app) {
+  await app.restart();
+  await app.updateControls({ isOffline: false });
+}
+
+async function countDocuments(collection, ...condition) {
+  return (
+    await sharedContext.db
+      .collection(collection)
+      .where(...condition)
+      .get()
+  ).size;
+}
+
+test('onboarding is not asked twice', async ({ openApp }) => {
+  const app = await openApp({ id: createId(), displayName: 'Alex Nouveau' });
+  await chooseRegion(app, 'Bretagne');
+  await app.press('Continue');
+  await app.expectText('How do you play?');
+  await app.press('Continue');
+  await pressAndLoseResponse(app, 'Not now');
+  await restartOnline(app);
+  await app.expectText('Follow players or clubs');
+});
+
+test('saving a match again creates one match', async ({ openApp }) => {
+  const player = await createPlayer();
+  const app = await openApp(player, { path: '/match-editor' });
+  const saveLabel = app.t('matches.editor.saveDraft');
+  await app.fill('Venue', 'Padel du Port');
+  await pressAndLoseResponse(app, saveLabel);
+  await app.updateControls({ isOffline: false });
+  await app.press(saveLabel);
+
+  await expect(app.getByRole('heading', 'Padel du Port')).toBeVisible();
+  expect(await countDocuments('matches', 'creatorId', '==', player.id)).toBe(1);
+});
+
+test('a replayed result is submitted once', async ({ openApp }) => {
+  const { players, match, path } = await createMatchWithPlayers('ready');
+  const app = await openApp(players[0], { path: `${path}/score` });
+  await pressKeys(app, [6, 3, 6, 4]);
+  await pressAndLoseResponse(app, 'Submit result');
+  await app.waitForStoredText('"isFinal":true');
+  await restartOnline(app);
+
+  await app.waitForStoredText('{"formatVersion":1,"value":[]}');
+  expect(await readDocument(`matches/${match.id}`)).toMatchObject({ submissionVersion: 1 });
+});
+
+test('a confirmation moves the points once', async ({ openApp }) => {
+  const { players, path } = await createMatchWithPlayers('pending_validation');
+  const app = await openApp(players[2], { path });
+  await pressAndLoseResponse(app, 'Confirm result');
+  await restartOnline(app);
+
+  await app.page.getByText('Validated', { exact: true }).first().waitFor();
+  expect((await readDocument(`users/${players[2].id}`)).points).toBe(984);
+});
+
+test('a follow is kept and counted once', async ({ openApp }) => {
+  const target = await createPlayer();
+  const app = await openApp(await createPlayer(), { path: `/players/${target.id}` });
+  await pressAndLoseResponse(app, 'Follow');
+  await restartOnline(app);
+
+  await expect(app.getButton('Following')).toBeVisible();
+  expect((await readDocument(`users/${target.id}`)).followerCount).toBe(1);
+});
+
+test('saving a club again creates one club', async ({ openApp }) => {
+  const player = await createPlayer();
+  const app = await openApp(player, { path: '/clubs' });
+  await app.press('Create a club');
+  await app.fill('Club name', 'Padel des Remparts');
+  await app.fill('Address', '2 rue du Port, Vannes');
+  await app.press(/^Position on the map/);
+  await app.page.getByTestId('map').last().click();
+  await app.press(app.t('tournamentMap.position.confirm'));
+  await pressAndLoseResponse(app, 'Create the club');
+  await app.updateControls({ isOffline: false });
+  await app.press('Create the club');
+
+  await expect(app.getButton('Manage the club')).toBeVisible();
+  expect(await countDocuments('clubs', 'managerIds', 'array-contains', player.id)).toBe(1);
+});
