@@ -44,11 +44,11 @@ export async function assertCanStart() {
   await assertFreePorts(PORTS);
 }
 
-/** Starts the emulators and the server behind the fakes, and loads the demo data. */
+/** Starts the emulators and the server behind the fakes. */
 export async function startBackend() {
   console.log('Starting the Auth, Firestore and Functions emulators…');
   await startDevServer();
-  const emulators = await startServerProcess({
+  return startServerProcess({
     name: 'emulators',
     command: 'firebase',
     args: [
@@ -59,10 +59,12 @@ export async function startBackend() {
     ],
     readyText: 'All emulators ready',
   });
+}
 
+/** Loads every step of dev/demoData/steps/, or only `stepNames`. */
+export async function loadDemoData(stepNames = []) {
   console.log('Loading the demo data…');
   await setTriggersEnabled(false);
-  await runProcess('node', ['dev/demoData/load.mjs']);
+  await runProcess('node', ['dev/demoData/load.mjs', ...stepNames]);
   await setTriggersEnabled(true);
-  return emulators;
 }

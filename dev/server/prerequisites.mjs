@@ -2,7 +2,13 @@ import { createServer } from 'node:net';
 import which from 'which';
 import { HOST } from '../emulatorSettings.mjs';
 
-const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell opens a browser context faster than the full browser.
+const CHROMIUM_COMMANDS = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 export function assertEmulatorPrograms() {
   if (!which.sync('java', { nothrow: true })) {

@@ -1,7 +1,7 @@
 import { utimesSync, watch } from 'node:fs';
 import { MINUTE_MS } from '../../functions/domain/time.js';
 import { PORTS } from '../emulatorSettings.mjs';
-import { assertCanStart, runJobs, startBackend } from './backend.mjs';
+import { assertCanStart, loadDemoData, runJobs, startBackend } from './backend.mjs';
 import { ROOT_DIRECTORY, runMain, startServerProcess } from './processes.mjs';
 
 /** The emulator watches only its entry point's directory, so a change to the server touches it. */
@@ -22,6 +22,7 @@ function runJobsEveryMinute() {
 await runMain(async () => {
   await assertCanStart();
   const emulators = await startBackend();
+  await loadDemoData();
   reloadFunctionsOnChange();
 
   console.log('Running the scheduled jobs, and again every minute…');

@@ -1,7 +1,7 @@
 import { runMain, runProcess } from '../server/processes.mjs';
-import { assertCanStart } from '../server/backend.mjs';
+import { assertCanStart, loadDemoData } from '../server/backend.mjs';
 import { findChromium } from '../server/prerequisites.mjs';
-import { startTestStack } from './testStack.mjs';
+import { startTestStack, TEST_DATA_STEPS } from './testStack.mjs';
 
 async function runStep(title, run) {
   console.log(`\n=== ${title}`);
@@ -11,6 +11,8 @@ async function runStep(title, run) {
 }
 
 const runNode = (...args) => runProcess('node', args);
+const runPlaywright = (projectName) =>
+  runProcess('playwright', ['test', `--project=${projectName}`]);
 const runJest = (...projectNames) =>
   runProcess('jest', ['--ci', '--selectProjects', ...projectNames]);
 
@@ -25,9 +27,9 @@ await runMain(async () => {
   await runStep('Unit and component tests', () => runJest('unit', 'app'));
   await runStep('Native projects', () => runNode('scripts/checkNativeProjects.mjs'));
   await runStep('Production bundles', () => runNode('scripts/checkBundles.mjs'));
-  await runStep('Emulators and preview', startTestStack);
+  await runStep('Emulators and preview', () => startTestStack(TEST_DATA_STEPS));
   await runStep('Rules and functions tests', () => runJest('emulator'));
-  await runStep('End-to-end and accessibility tests', () =>
-    runProcess('playwright', ['test', '--project=e2e', '--project=accessibility']),
-  );
+  await runStep('End-to-end tests', () => runPlaywright('e2e'));
+  await runStep('Demo data', () => loadDemoData());
+  await runStep('Accessibility of every scene', () => runPlaywright('accessibility'));
 });

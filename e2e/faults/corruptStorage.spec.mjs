@@ -48,15 +48,17 @@ for (const [description, text] of [
 }
 
 test('a cached document that crashes a screen is gone after a retry', async ({ openApp }) => {
-  const player = await createPlayer();
-  const queryKey = ['players', 'own'];
-  const state = { data: { id: player.id, displayName: 7 }, dataUpdatedAt: 1, status: 'success' };
-  const queries = [{ queryKey, queryHash: JSON.stringify(queryKey), state }];
-  const cache = { buster: '', timestamp: Date.now(), clientState: { mutations: [], queries } };
-  const app = await openWithStoredValues(openApp, player, [
-    [`${player.id}/queryCache`, wrapValue(cache)],
-  ]);
+  const player = await createPlayer({ displayName: 'Zoé Stored' });
+  const app = await openApp(player);
+  await app.waitForStoredText('Zoé Stored');
+  await app.updateControls({ isOffline: true });
+  await app.page.addInitScript((key) => {
+    sessionStorage.setItem(key, sessionStorage.getItem(key).replaceAll('"Zoé Stored"', '7'));
+  }, `rebond.storage.rebond/${player.id}/queryCache`);
+  await app.restart();
 
-  await app.press('Retry');
+  await app.expectText(app.t('ui.crash.title'));
+  await app.updateControls({ isOffline: false });
+  await app.press(app.t('ui.retry'));
   await app.expectText('Follow players or clubs');
 });

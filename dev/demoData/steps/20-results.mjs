@@ -16,8 +16,8 @@ import { writeDocuments } from '../writeDocuments.mjs';
 const CAMILLE_ID = 'demo-camille';
 // Camille's wins and losses, one word per month.
 const CAMILLE_OUTCOMES = 'WLW WWL LWLL WWW WLW LWLL WWLW WWLL LWLW WWLW WLWLW WLWW'.split(' ');
-const FRIEND_MATCH_COUNT = 300;
-const MATCHES_PER_OTHER_PLAYER = 4.3;
+const FRIEND_MATCH_COUNT = 160;
+const MATCHES_PER_OTHER_PLAYER = 1.5;
 const EVENING_TIMES = ['17:00', '18:00', '18:30', '19:30', '20:00'];
 const GROUP_SIZE = 8;
 const UNRANKED_INTERVAL = 25;
