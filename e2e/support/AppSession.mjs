@@ -57,7 +57,10 @@ export class AppSession {
   /** Waits until the app's storage holds `text`, so that a restart finds it. */
   waitForStoredText(text) {
     return this.page.waitForFunction(
-      (expectedText) => Object.values(sessionStorage).some((value) => value.includes(expectedText)),
+      (expectedText) =>
+        Object.entries(sessionStorage).some(
+          ([key, value]) => key.startsWith('rebond.storage.') && value.includes(expectedText),
+        ),
       text,
     );
   }
