@@ -39,7 +39,7 @@ export const scenes = {
     const app = await openRanking(openApp);
     await app.press(app.t('ranking.compare.action'));
     await app.press(/^Sarah Aubert/);
-    await app.expectText(/^Sarah \d/);
+    await app.expectText(/^Sarah · \d/);
     await getChart(app).click();
     return app;
   },

@@ -11,6 +11,7 @@ export function ClubLeaderboard({ clubId, header }) {
     <Leaderboard
       leaderboard={leaderboard}
       header={header}
+      hasTallHeader
       empty={
         <EmptyState
           icon="podium"

@@ -46,12 +46,16 @@ function useTrackedItem(index) {
   return {
     listProps: { ref: listRef, onViewableItemsChanged, viewabilityConfig: VIEWABILITY_CONFIG },
     isVisible: visibleIndexes.includes(index),
+    hasVisibleItems: visibleIndexes.length > 0,
     scrollToItem: () => setIsScrollRequested(true),
   };
 }
 
-/** A podium over paged rows, with the signed-in player's row pinned while it is off screen. */
-export function Leaderboard({ leaderboard, header, empty, footer }) {
+/**
+ * A podium over paged rows, with the signed-in player's row pinned while it is off screen.
+ * With `hasTallHeader`, the pinned row waits for the list, so that it never covers the header's tabs.
+ */
+export function Leaderboard({ leaderboard, header, empty, footer, hasTallHeader = false }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -67,6 +71,7 @@ export function Leaderboard({ leaderboard, header, empty, footer }) {
   );
   const ownIndex = items.findIndex((item) => item.entries.some(({ id }) => id === player.id));
   const ownItem = useTrackedItem(ownIndex);
+  const isRowPinned = !ownItem.isVisible && (ownItem.hasVisibleItems || !hasTallHeader);
   const openProfile = ({ id }) => navigation.push('Player', { userId: id });
 
   function jumpToOwnRow() {
@@ -114,7 +119,7 @@ export function Leaderboard({ leaderboard, header, empty, footer }) {
         empty={empty}
         footer={footer}
       />
-      {standing && items.length > 0 && !ownItem.isVisible && (
+      {standing && items.length > 0 && isRowPinned && (
         <View style={styles.pinnedRow}>
           <LeaderboardRow
             entry={{ ...player, rank: standing.rank }}
