@@ -61,11 +61,12 @@ async function checkBundle(platform) {
 
 mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
 mkdirSync(CACHE_DIRECTORY, { recursive: true });
-for (const platform of ['android', 'ios']) {
-  try {
-    await checkBundle(platform);
-  } catch (error) {
-    console.error(`✗ ${platform}\n${error.message}`);
-    process.exitCode = 1;
-  }
-}
+// hermesc uses one core, so both platforms build at once.
+await Promise.all(
+  ['android', 'ios'].map((platform) =>
+    checkBundle(platform).catch((error) => {
+      console.error(`✗ ${platform}\n${error.message}`);
+      process.exitCode = 1;
+    }),
+  ),
+);
