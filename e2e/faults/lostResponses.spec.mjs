@@ -1,29 +1,9 @@
-// The network fails at the worst moment: after the server has applied a write, before its response.
 import { createId, readDocument, sharedContext } from '../../functions/testing/emulator.js';
 import { createPlayer } from '../../functions/testing/players.js';
 import { chooseRegion } from '../auth/onboarding.mjs';
 import { createMatchWithPlayers, pressKeys } from '../matches/steps.mjs';
 import { expect, test } from '../support/fixtures.mjs';
-
-/** Presses `buttonName` and resolves once the server has run its command and the app is offline. */
-async function pressAndLoseResponse(app, buttonName) {
-  const lostResponse = new Promise((resolve) => {
-    const dropResponse = async (route) => {
-      await route.fetch();
-      await app.updateControls({ isOffline: true });
-      await route.abort();
-      resolve();
-    };
-    app.page.route('**/rebond-*', dropResponse, { times: 1 });
-  });
-  await app.press(buttonName);
-  await lostResponse;
-}
-
-async function restartOnline(app) {
-  await app.restart();
-  await app.updateControls({ isOffline: false });
-}
+import { pressAndLoseResponse, restartOnline } from './loseResponses.mjs';
 
 async function countDocuments(collection, ...condition) {
   return (
