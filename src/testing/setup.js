@@ -31,3 +31,8 @@ jest.mock('react-native-worklets', () => require('react-native-worklets/lib/modu
 setUpTests();
 // By default query updates wait for a timer, which fires outside `act`.
 notifyManager.setScheduler(queueMicrotask);
+
+// Timers and animation frames fire only when a test advances the clock, as `findBy*`, `waitFor` and
+// `userEvent` do. None can update a component outside `act`, or fire during another test.
+jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+beforeEach(() => jest.clearAllTimers());
