@@ -122,6 +122,7 @@ export function saveScore(match, { sets, operationId }) {
   });
 }
 
+/** A match played before its planned date takes `currentTime`, so no result is in the future. */
 export function submitResult(match, { sets, operationId, userId, currentTime }) {
   const winner = getMatchWinner(sets);
   if (!winner) {
@@ -129,6 +130,7 @@ export function submitResult(match, { sets, operationId, userId, currentTime }) 
   }
   return applyChanges(saveScore(match, { sets, operationId }), {
     state: 'pending_validation',
+    scheduledAt: Math.min(match.scheduledAt, currentTime),
     winner,
     submittedBy: userId,
     submittedAt: currentTime,
