@@ -37,7 +37,7 @@ test('two deleted opponents leave the score and two placeholders', async ({ open
     await runCommandAs(sharedContext, opponent, 'account', 'deleteAccount', {});
   }
   const app = await openApp(players[0], { path: '/matches?tab=history' });
-  await expect(app.getButton(/Deleted player.*Deleted player.*6.3.*6.4/)).toBeVisible();
+  await expect(app.getButton(/Deleted player.*Deleted player.*6\W+3.*6\W+4/)).toBeVisible();
 });
 
 test('a deletion empties the phone, and signing in again starts onboarding', async ({

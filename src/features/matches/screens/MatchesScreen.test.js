@@ -67,7 +67,7 @@ describe('Upcoming', () => {
 describe('MatchPrompts', () => {
   test('names the result that needs an answer', async () => {
     await renderAsHugo(<MatchPrompts />, { matches: [buildTestMatch('pending_validation')] });
-    expect(screen.getByText('Camille submitted 6–3, 6–4')).toBeOnTheScreen();
+    expect(screen.getByText('Camille submitted 6–\u20603, 6–\u20604')).toBeOnTheScreen();
   });
 
   test('is empty when the only match is past', async () => {
