@@ -34,7 +34,7 @@ export function useMatchForm({ defaultValues, editedMatch }) {
 
   // Saving the old slots would remove a player who has joined since the editor opened.
   const followLineup = useEffectEvent(() => {
-    if (editedMatch && !formState.isSubmitting && getValues('slots').join() !== baseSlots.join()) {
+    if (editedMatch && getValues('slots').join() !== baseSlots.join()) {
       setValue('slots', baseSlots);
       setValue('openSlotIndexes', editedMatch.openSlotIndexes);
       showToast(t('matches.toasts.lineupChanged'));
