@@ -56,6 +56,23 @@ test('a vote names the submission on screen', async () => {
   });
 });
 
+test('a loss that the floor clips says so', async () => {
+  const players = Object.values(PLAYERS).map((player) => ({ ...player, points: 105 }));
+  const match = buildTestMatch('validated', { players });
+  match.pointsResult.changes[2] = { userId: 'hugo', delta: -5, pointsAfter: 100 };
+  await renderDetail(match, { viewerId: 'hugo' });
+  expect(screen.getByText(/you lose 5 instead of 16/)).toBeOnTheScreen();
+});
+
+test.each([
+  ['camille', 'Withdraw my request'],
+  ['hugo', 'Agree to cancel'],
+])('after a cancellation request by camille, %s is offered "%s"', async (viewerId, name) => {
+  const match = buildTestMatch('in_progress', { cancellationRequestedBy: 'camille' });
+  await renderDetail(match, { viewerId });
+  expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+});
+
 test('a dispute needs a reason', async () => {
   await renderDetail(buildTestMatch('pending_validation'), { viewerId: 'hugo' });
   press('Dispute');

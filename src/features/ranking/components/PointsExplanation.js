@@ -1,11 +1,12 @@
-import { K_FACTOR, MIN_POINTS } from '@rebond/functions/domain/elo';
-import { EVEN_MATCH_DELTA, explainChange } from '@rebond/functions/domain/ranking/explanation';
+import { K_FACTOR } from '@rebond/functions/domain/elo';
+import { explainChange } from '@rebond/functions/domain/ranking/explanation';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card, Column, Divider, Notice, Row, Text } from '../../../components';
 import { useFormat } from '../../../i18n/useFormat';
 import { spacing } from '../../../theme';
 import { SplitBar } from '../../history/components/SplitBar';
+import { describeChange, describeFloor } from '../describeChange';
 import { getDeltaStyle } from './deltaStyles';
 
 function TeamFigures({ title, rating, chance, align }) {
@@ -26,20 +27,13 @@ function TeamFigures({ title, rating, chance, align }) {
   );
 }
 
-/** Returns the sentence that says why `change` has its size. */
-export function describeChange(t, change) {
-  const { situation } = explainChange(change);
-  return t(`ranking.explanation.${change.isWin ? 'win' : 'loss'}.${situation}`, {
-    evenPoints: EVEN_MATCH_DELTA,
-  });
-}
-
 /** From the two team ratings to the new total, for a `pointsChanges` document. */
 export function PointsExplanation({ change }) {
   const { t } = useTranslation();
   const { formatDelta, formatNumber, formatPercent } = useFormat();
   const { isWin, delta, pointsAfter, teamRating, opponentRating } = change;
-  const { winChance, otherResultChance, eloPoints, isFloored } = explainChange(change);
+  const { winChance, otherResultChance, eloPoints } = explainChange(change);
+  const floorText = describeFloor(t, change);
   // Rounding one chance and deriving the other keeps their sum at 100%.
   const shownWinChance = Math.round(winChance * 100) / 100;
 
@@ -82,17 +76,7 @@ export function PointsExplanation({ change }) {
           count: eloPoints,
         })}
       </Text>
-      {isFloored && (
-        <Notice
-          icon="shield-check"
-          tone="accent"
-          message={t('ranking.explanation.floor', {
-            minimum: MIN_POINTS,
-            lostPoints: Math.abs(delta),
-            eloPoints,
-          })}
-        />
-      )}
+      {Boolean(floorText) && <Notice icon="shield-check" tone="accent" message={floorText} />}
     </Card>
   );
 }

@@ -55,6 +55,8 @@ function Plot({ width, progress, comparedProgress, markedIndex, hasCursor }) {
         yAxisLabelWidth={0}
         yAxisThickness={0}
         xAxisThickness={0}
+        // LineChart runs its reveal animations on mount even when it does not show them.
+        animationDuration={0}
         hideAxesAndRules
         disableScroll
         areaChart1

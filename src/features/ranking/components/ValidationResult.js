@@ -9,9 +9,9 @@ import { spacing } from '../../../theme';
 import { PlayerAvatar } from '../../players/components/PlayerAvatar';
 import { usePlayerName } from '../../players/hooks/usePlayerName';
 import { usePlayer } from '../../players/hooks/usePlayers';
+import { describeChange, describeFloor } from '../describeChange';
 import { useCountUp } from '../hooks/useCountUp';
 import { getDeltaStyle } from './deltaStyles';
-import { describeChange } from './PointsExplanation';
 
 function ChangeRow({ change, isOwn, ratio }) {
   const { t } = useTranslation();
@@ -74,7 +74,7 @@ export function ValidationResult({ ownChange, changes }) {
           {t(isWin ? 'ranking.win' : 'ranking.loss')} · {formatSets(sets, 'A')}
         </Text>
         <Text variant="bodySmall" color="textSecondary" align="center">
-          {describeChange(t, ownChange)}
+          {describeFloor(t, ownChange) ?? describeChange(t, ownChange)}
         </Text>
       </Column>
       <Card style={styles.card}>

@@ -19,6 +19,7 @@ import { spacing } from '../../../../theme';
 import { useCurrentTime } from '../../../../utils/useCurrentTime';
 import { PlayerRow } from '../../../players/components/PlayerRow';
 import { usePlayers } from '../../../players/hooks/usePlayers';
+import { getDeltaStyle } from '../../../ranking/components/deltaStyles';
 
 const DONE_ICON = { name: 'check-circle', color: 'success' };
 const WAITING_ICON = { name: 'clock-outline', color: 'textSecondary' };
@@ -60,7 +61,7 @@ function ParticipantRow({ match, player }) {
         player={player}
         subtitle={t('matches.points.after', { points: formatNumber(change.pointsAfter) })}
         trailing={
-          <Badge tone={change.delta > 0 ? 'success' : 'error'} label={formatDelta(change.delta)} />
+          <Badge tone={getDeltaStyle(change.delta).tone} label={formatDelta(change.delta)} />
         }
         onPress={onPress}
       />

@@ -5,6 +5,8 @@ import { Card, Row, Text } from '../../../../components';
 import { useFormat } from '../../../../i18n/useFormat';
 import { spacing } from '../../../../theme';
 import { usePlayers } from '../../../players/hooks/usePlayers';
+import { getDeltaStyle } from '../../../ranking/components/deltaStyles';
+import { describeChange, describeFloor } from '../../../ranking/describeChange';
 import { useTeamName } from '../../hooks/useTeamName';
 import { getStakes } from '../../stakes';
 import { WinProbability } from '../WinProbability';
@@ -12,7 +14,7 @@ import { WinProbability } from '../WinProbability';
 function Delta({ delta }) {
   const { formatDelta } = useFormat();
   return (
-    <Text variant="heading" color={delta > 0 ? 'success' : 'error'} style={styles.delta}>
+    <Text variant="heading" color={getDeltaStyle(delta).color} style={styles.delta}>
       {formatDelta(delta)}
     </Text>
   );
@@ -30,7 +32,15 @@ export function PointsCard({ match }) {
     return null;
   }
 
-  const { isPlayer, teams, ratings, deltas, explanation } = stakes;
+  const { isPlayer, teams, changes } = stakes;
+  const [change, lossChange] = changes;
+  const ratings = [change.teamRating, change.opponentRating];
+  const explanation = lossChange
+    ? t('matches.points.undecided', {
+        win: formatDelta(change.delta),
+        loss: formatDelta(lossChange.delta),
+      })
+    : (describeFloor(t, change) ?? describeChange(t, change));
   const names = isPlayer
     ? [t('matches.points.ownTeam'), t('matches.points.opponents')]
     : teams.map((team) => getTeamName(playersByTeam[team]));
@@ -42,7 +52,7 @@ export function PointsCard({ match }) {
           {t(match.state === 'validated' ? 'matches.points.moved' : 'matches.points.atStake')}
         </Text>
         <Row gap={spacing.md}>
-          {deltas.map((delta, index) => (
+          {changes.map(({ delta }, index) => (
             <Delta key={index} delta={delta} />
           ))}
         </Row>
@@ -50,10 +60,7 @@ export function PointsCard({ match }) {
       <WinProbability teams={names.map((name, index) => ({ name, rating: ratings[index] }))} />
       {isPlayer && (
         <Text variant="bodySmall" color="textSecondary">
-          {t(`matches.points.explanations.${explanation}`, {
-            win: formatDelta(deltas[0]),
-            loss: formatDelta(deltas[deltas.length - 1]),
-          })}
+          {explanation}
         </Text>
       )}
     </Card>
