@@ -112,13 +112,14 @@ test('a score entered offline arrives after a restart', async ({ openApp }) => {
   expect(await readDocument(`matches/${match.id}`)).toMatchObject({ winner: 'A', scoreVersion: 1 });
 });
 
-test('a player who declines lands on an unavailable match', async ({ openApp }) => {
-  const { players, path } = await createMatchWithPlayers('invited');
-  const app = await openApp(players[1], { path });
+test('a player who declines returns to the previous screen', async ({ openApp }) => {
+  const { players } = await createMatchWithPlayers('invited');
+  const app = await openApp(players[1], { path: '/matches' });
+  await app.press(/^Padel du Port, .*Invitation/);
   await app.press('Decline');
   await app.expectText('Decline the invitation?');
   await app.press('Decline');
-  await app.expectText('This match is no longer available');
+  await app.expectText('No match planned');
 });
 
 test('a player joins an open match of their region and level', async ({ openApp }) => {

@@ -26,6 +26,16 @@ async function openValidatedMatch(openApp) {
   return app;
 }
 
+/** Opens, as the player in `slotIndex`, a match that its creator asks to cancel. */
+async function openCancellationRequest(openApp, slotIndex, textKey) {
+  const { players, match, path } = await createMatchWithPlayers('in_progress');
+  await writeDocument(`matches/${match.id}`, { cancellationRequestedBy: players[0].id });
+  const app = await openApp(players[slotIndex], { path });
+  await app.expectText(app.t('matches.points.atStake'));
+  await app.expectText(app.t(textKey));
+  return app;
+}
+
 async function enterScoreOffline(openApp) {
   const { players, match, path } = await createMatchWithPlayers('ready');
   const app = await openApp(players[0], { path });
@@ -61,6 +71,24 @@ export const scenes = {
   'detail-cancelled': createDemoScene('/matches/demo-match-cancelled', 'matches.notices.cancelled'),
   'detail-validated': openValidatedMatch,
   'detail-unavailable': createDemoScene('/matches/deleted', 'matches.unavailable.title'),
+  'detail-draft': createDemoScene('/matches/demo-match-draft', 'matches.notices.draft'),
+  'cancellation-sent': (openApp) =>
+    openCancellationRequest(openApp, 0, 'matches.actions.withdrawRequest'),
+  'cancellation-received': (openApp) =>
+    openCancellationRequest(openApp, 2, 'matches.actions.agreeToCancel'),
+  async menu(openApp) {
+    const { players, path } = await createMatchWithPlayers('invited');
+    const app = await openApp(players[0], { path });
+    await app.press(app.t('common.more'));
+    await app.expectText(app.t('matches.actions.delete'));
+    return app;
+  },
+  async rematch(openApp) {
+    const app = await openValidatedMatch(openApp);
+    await app.press(app.t('matches.actions.rematch'));
+    await app.expectText(app.t('matches.editor.sendInvitations'));
+    return app;
+  },
   async dispute(openApp) {
     const app = await openPendingResult(openApp);
     await app.press(app.t('matches.actions.dispute'));

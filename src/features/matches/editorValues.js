@@ -1,5 +1,7 @@
 import { getSlots } from '@rebond/functions/domain/matches/lineup';
 import { addDays } from 'date-fns/addDays';
+import { addWeeks } from 'date-fns/addWeeks';
+import { differenceInWeeks } from 'date-fns/differenceInWeeks';
 import { set } from 'date-fns/set';
 import { startOfHour } from 'date-fns/startOfHour';
 import { subHours } from 'date-fns/subHours';
@@ -20,10 +22,18 @@ export function getEditedMatchValues(match) {
   return { scheduledAt, venueText, clubId, goldenPoint, openSlotIndexes, slots: getSlots(match) };
 }
 
-/** A rematch takes its venue and format from `previousMatch`. */
+/** The first time after both arguments that has the weekday and clock time of `previousTime`. */
+function getNextWeeklyTime(previousTime, currentTime) {
+  const elapsedWeekCount = Math.max(0, differenceInWeeks(currentTime, previousTime));
+  return addWeeks(previousTime, elapsedWeekCount + 1).getTime();
+}
+
+/** A rematch takes its venue, format, weekday and clock time from `previousMatch`. */
 export function getNewMatchValues({ slots, previousMatch, currentTime }) {
   const { venueText = '', clubId = null, goldenPoint = false } = previousMatch ?? {};
-  const scheduledAt = getSuggestedTime(currentTime, { isPlayed: false });
+  const scheduledAt = previousMatch
+    ? getNextWeeklyTime(previousMatch.scheduledAt, currentTime)
+    : getSuggestedTime(currentTime, { isPlayed: false });
   return { scheduledAt, venueText, clubId, goldenPoint, openSlotIndexes: [], slots };
 }
 

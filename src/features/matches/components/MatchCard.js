@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatSets } from '@rebond/functions/domain/matches/sets';
 import { getPendingQuestion } from '@rebond/functions/domain/matches/stateMachine';
+import { isThisYear } from 'date-fns/isThisYear';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useAccount } from '../../../api/AccountProvider';
@@ -44,7 +45,8 @@ export function MatchCard({ match, trailing, trailingLabel }) {
   const getTeamName = useTeamName();
   const { id, scheduledAt, venueText, teamA, teamB, sets, winner } = match;
   const teamNames = [usePlayers(teamA), usePlayers(teamB)].map(getTeamName);
-  const dateText = formatDate(scheduledAt, winner ? 'weekdayDate' : 'weekdayDateTime');
+  const resultDatePattern = isThisYear(scheduledAt) ? 'weekdayDate' : 'dateYear';
+  const dateText = formatDate(scheduledAt, winner ? resultDatePattern : 'weekdayDateTime');
   const badge = trailing ? { label: trailingLabel } : getStatusBadge(t, match, userId);
   const label = [venueText, dateText, badge.label, ...teamNames, formatSets(sets, 'A')];
 

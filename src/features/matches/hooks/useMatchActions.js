@@ -30,6 +30,13 @@ export function useMatchActions(match) {
     return isConfirmed && run(command);
   }
 
+  /** For a command after which the player can no longer read the match. */
+  async function runAndGoBack(command) {
+    if ((await runAfterConfirmation(command)) && navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }
+
   // An opponent's confirmation validates the match, which the ranking announces itself.
   const confirmResult = () =>
     runCommand(
@@ -41,11 +48,11 @@ export function useMatchActions(match) {
   return {
     can: (action) => allowedActions.includes(action),
     acceptInvitation: () => run('acceptInvitation'),
-    declineInvitation: () => runAfterConfirmation('declineInvitation'),
+    declineInvitation: () => runAndGoBack('declineInvitation'),
     joinMatch: (slotIndex) => run('joinMatch', { slotIndex }),
-    leaveMatch: () => runAfterConfirmation('leaveMatch'),
+    leaveMatch: () => runAndGoBack('leaveMatch'),
     cancelMatch: () => runAfterConfirmation('cancelMatch'),
-    deleteMatch: () => runAfterConfirmation('deleteMatch'),
+    deleteMatch: () => runAndGoBack('deleteMatch'),
     requestCancellation: () => runAfterConfirmation('requestCancellation'),
     dismissCancellation: () => run('dismissCancellation'),
     confirmResult,

@@ -1,5 +1,5 @@
 import { createDeepLink, paths } from '@rebond/functions/domain/links';
-import { isSameYear } from 'date-fns/isSameYear';
+import { isThisYear } from 'date-fns/isThisYear';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -13,7 +13,6 @@ import {
 } from '../../../../components';
 import { useFormat } from '../../../../i18n/useFormat';
 import { useServices } from '../../../../services/ServicesProvider';
-import { useCurrentTime } from '../../../../utils/useCurrentTime';
 import { ResultShareSheet } from './ResultShareSheet';
 
 const SCOREBOARD_OVERLAP = 40;
@@ -37,11 +36,10 @@ export function MatchHeader({ match, actions }) {
   const { formatDate, formatLevel } = useFormat();
   const { shareSheet } = useServices();
   const { showError } = useToast();
-  const currentTime = useCurrentTime();
   const [visibleSheet, setVisibleSheet] = useState(null);
   const closeSheet = () => setVisibleSheet(null);
   const isValidated = match.state === 'validated';
-  const needsYear = isValidated && !isSameYear(match.scheduledAt, currentTime);
+  const needsYear = isValidated && !isThisYear(match.scheduledAt);
   const dateText = formatDate(match.scheduledAt, needsYear ? 'dateYear' : 'weekdayDateTime');
   const facts = [dateText, t('matches.bestOfThree'), match.goldenPoint && t('matches.goldenPoint')];
   const menuActions = MENU_ITEMS.filter(({ action }) => actions.can(action)).map(
