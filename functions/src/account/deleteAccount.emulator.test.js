@@ -1,4 +1,6 @@
+import { GoogleAuthProvider, signInWithCredential } from 'firebase/auth';
 import { doc, setLogLevel, updateDoc } from 'firebase/firestore';
+import { importAuthUsers } from '../../../dev/importAuthUsers.mjs';
 import { createNotificationMessage } from '../../domain/notifications.js';
 import { inboxQuery } from '../../domain/queries/notifications.js';
 import { DAY_MS, MINUTE_MS } from '../../domain/time.js';
@@ -7,13 +9,14 @@ import {
   findPathsContaining,
   listMediaUrls,
 } from '../../testing/accountData.js';
-import { createSignedInPlayer } from '../../testing/clients.js';
+import { createClient, createSignedInPlayer } from '../../testing/clients.js';
 import { createIsolatedContext, readDocument, writeDocument } from '../../testing/emulator.js';
 import { createPlayer, TEST_PROFILE } from '../../testing/players.js';
 import { runCommandAs } from '../../testing/runCommandAs.js';
+import { liftSuspension, suspendAccount } from '../safety/suspension.js';
 import { getAllDocuments } from '../shared/bulkOperations.js';
+import { readAuthUser } from './authUsers.js';
 import { finishAccountDeletions } from './deleteAccount.js';
-import { readAuthUser } from './readAuthUser.js';
 
 jest.mock('firebase-functions/logger');
 
@@ -136,6 +139,39 @@ describe('finishAccountDeletions', () => {
     await runJobAfter(context, 5 * MINUTE_MS);
 
     expect(await findPathsContaining(context.db, player.id)).toEqual([`users/${player.id}`]);
+  });
+});
+
+describe('after the deletion of a suspended player', () => {
+  let context;
+  let player;
+
+  async function signInWithSameGoogleAccount() {
+    const { auth } = await createClient(null);
+    const idToken = JSON.stringify({ sub: player.id });
+    return signInWithCredential(auth, GoogleAuthProvider.credential(idToken));
+  }
+
+  beforeEach(async () => {
+    context = createIsolatedContext();
+    player = await createPlayer({}, context);
+    await importAuthUsers(context.auth, [player]);
+    await context.auth.updateUser(player.id, { email: `${player.id}@example.com` });
+    await suspendAccount(context, player.id);
+    await deleteAccount(context, player);
+  });
+
+  test('their Google account cannot sign up again', () =>
+    expect(signInWithSameGoogleAccount()).rejects.toMatchObject({ code: 'auth/user-disabled' }));
+
+  test('Authentication holds neither their name nor their email address', async () => {
+    const authUser = await readAuthUser(context, player.id);
+    expect(JSON.stringify(authUser)).not.toMatch(/Test Player|@example/);
+  });
+
+  test('lifting the suspension lets them sign up as a new player', async () => {
+    await liftSuspension(context, player.id);
+    expect((await signInWithSameGoogleAccount()).user.uid).not.toBe(player.id);
   });
 });
 

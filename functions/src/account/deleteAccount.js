@@ -6,8 +6,8 @@ import { encodeTimes } from '../../domain/timeFields.js';
 import { removeMedia } from '../feed/removeMedia.js';
 import { readPlayer } from '../safety/readPlayer.js';
 import { getDocument, processEachDocument } from '../shared/documents.js';
+import { createDisabledAuthUser, deleteAuthUser, readProviderIdentities } from './authUsers.js';
 import { erasePlayerData } from './erasePlayerData.js';
-import { readAuthUser } from './readAuthUser.js';
 
 // Longer than the timeout of a callable, so every request that began before a deletion has ended.
 const SETTLING_DELAY_MS = 2 * MINUTE_MS;
@@ -16,17 +16,21 @@ const SECOND_PASS_MAX_AGE_MS = 10 * MINUTE_MS;
 const getDeletionReference = (db, userId) => db.doc(`accountDeletions/${userId}`);
 
 /** From this commit on, the rules and the commands refuse the account's tokens. */
-function startDeletion({ db, currentTime }, userId) {
+function startDeletion(context, userId) {
+  const { db, currentTime } = context;
   const userReference = db.doc(`users/${userId}`);
   return db.runTransaction(async (transaction) => {
     const user = await getDocument(transaction, userReference);
-    if (!user?.deletedAt) {
-      transaction.set(userReference, encodeTimes({ deletedAt: currentTime }));
-      transaction.set(
-        getDeletionReference(db, userId),
-        encodeTimes({ avatarUrl: user?.avatarUrl ?? null, createdAt: currentTime }),
-      );
+    if (user?.deletedAt) {
+      return;
     }
+    const deletion = {
+      avatarUrl: user?.avatarUrl ?? null,
+      suspendedIdentities: user?.suspendedAt ? await readProviderIdentities(context, userId) : [],
+      createdAt: currentTime,
+    };
+    transaction.set(userReference, encodeTimes({ deletedAt: currentTime }));
+    transaction.set(getDeletionReference(db, userId), encodeTimes(deletion));
   });
 }
 
@@ -36,8 +40,10 @@ async function finishDeletion(context, userId) {
   if (!deletion) {
     return;
   }
-  if (await readAuthUser(context, userId)) {
-    await context.auth.deleteUser(userId);
+  await deleteAuthUser(context, userId);
+  // A suspension outlives the account, or deleting it would be a way to sign up again.
+  if (deletion.suspendedIdentities.length > 0) {
+    await createDisabledAuthUser(context, userId, deletion.suspendedIdentities);
   }
   await removeMedia(context, deletion.avatarUrl, userId);
   await erasePlayerData(context, userId);

@@ -15,7 +15,7 @@ import { readPlayer } from '../safety/readPlayer.js';
 import { getAllDocuments } from '../shared/bulkOperations.js';
 import { consumeDailyLimits } from '../shared/dailyLimits.js';
 import { getDocument } from '../shared/documents.js';
-import { readAuthUser } from './readAuthUser.js';
+import { readAuthUser } from './authUsers.js';
 
 const omitSearchPrefixes = ({ searchPrefixes, ...fields }) => fields;
 

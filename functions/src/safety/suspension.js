@@ -1,7 +1,9 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import { createSearchPrefixes } from '../../domain/searchText.js';
 import { encodeTimes } from '../../domain/timeFields.js';
+import { deleteAuthUser } from '../account/authUsers.js';
 import { releaseLiveSessions } from '../live/releaseLiveSessions.js';
+import { getDocument } from '../shared/documents.js';
 import { readPlayer } from './readPlayer.js';
 
 function updatePlayer(context, userId, getChanges) {
@@ -20,7 +22,13 @@ export async function suspendAccount(context, userId) {
   await releaseLiveSessions(context, userId);
 }
 
+/** For a deleted account, this removes the disabled Auth user that refuses a new sign-up. */
 export async function liftSuspension(context, userId) {
+  const user = await getDocument(context.db, context.db.doc(`users/${userId}`));
+  if (user?.deletedAt) {
+    await deleteAuthUser(context, userId);
+    return;
+  }
   await updatePlayer(context, userId, ({ matchCount, displayName }) => ({
     suspendedAt: FieldValue.delete(),
     isRanked: matchCount > 0,
