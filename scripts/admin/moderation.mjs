@@ -32,8 +32,8 @@ function registerReportCommands(program) {
     .action(
       withContext(async (context, targetType, targetId) => {
         const { removeContent } = await import('../../functions/src/safety/moderation.js');
-        await removeContent(context, { targetType, targetId });
-        console.log(`Removed: ${targetType}=${targetId}`);
+        const reportCount = await removeContent(context, { targetType, targetId });
+        console.log(`Removed: ${targetType}=${targetId}, closedReportCount=${reportCount}`);
       }),
     );
 
@@ -42,8 +42,8 @@ function registerReportCommands(program) {
     .action(
       withContext(async (context, targetType, targetId) => {
         const { closeReports } = await import('../../functions/src/safety/moderation.js');
-        await closeReports(context, { targetType, targetId });
-        console.log(`Closed the reports: ${targetType}=${targetId}`);
+        const reportCount = await closeReports(context, { targetType, targetId });
+        console.log(`Closed the reports: ${targetType}=${targetId}, reportCount=${reportCount}`);
       }),
     );
 }
@@ -60,12 +60,12 @@ function registerAccountCommands(program) {
     );
 
   addPlayerCommand(program, 'lift-suspension')
-    .description('Restore a suspended account')
+    .description('Restore a suspended account, or let the player sign up again if it was deleted')
     .action(
       withContext(async (context, userId) => {
         const { liftSuspension } = await import('../../functions/src/safety/suspension.js');
         await liftSuspension(context, userId);
-        console.log(`Restored: userId=${userId}`);
+        console.log(`Lifted the suspension: userId=${userId}`);
       }),
     );
 

@@ -42,6 +42,12 @@ test('a repeated block removes the follows both ways, once', async () => {
   expect((await context.db.collection('follows').get()).size).toBe(0);
 });
 
+test('a block sent again after a lost response counts once', async () => {
+  await setBlock(blocker, blocked);
+  await setBlock(blocker, blocked);
+  expect((await readDocument(`usage/${blocker.id}`, context)).counts).toEqual({ blocks: 1 });
+});
+
 test('a blocked player cannot follow', async () => {
   await setBlock(blocker, blocked);
   await expect(follow(blocked, blocker)).toBeRefusedWith('playerUnavailable');

@@ -48,6 +48,12 @@ describe('reports', () => {
     expect(await listReports(context)).toMatchObject([{ reason: 'harassment' }]);
   });
 
+  test('a report sent again after a lost response counts once', async () => {
+    await sendReport();
+    await sendReport();
+    expect((await readDocument(`usage/${reporter.id}`, context)).counts).toEqual({ reports: 1 });
+  });
+
   test('the reason "other" needs a comment', () =>
     expect(sendReport({ reason: 'other' })).toBeRefusedWith('invalidInput'));
 
@@ -68,6 +74,18 @@ describe('removeContent', () => {
     await removeContent(context, postTarget);
     expect([await countDocuments('posts'), await countDocuments('reports')]).toEqual([0, 0]);
   });
+
+  test('closes the reports of a post that is already gone', async () => {
+    await sendReport();
+    await context.db.doc(`posts/${postTarget.targetId}`).delete();
+    await removeContent(context, postTarget);
+    expect(await countDocuments('reports')).toBe(0);
+  });
+
+  test('refuses an unknown id', () =>
+    expect(removeContent(context, { ...postTarget, targetId: 'unknown' })).toBeRefusedWith(
+      'notFound',
+    ));
 
   test('takes a tournament out of the catalog', async () => {
     const { id } = await createTournament({}, context);

@@ -4,7 +4,7 @@ import { REPORT_TARGETS } from '../../domain/safety/reports.js';
 import { removeTournament } from '../clubs/publishedTournaments.js';
 import { deletePost } from '../feed/deletePost.js';
 import { deleteDocuments, getAllDocuments } from '../shared/bulkOperations.js';
-import { getDocument } from '../shared/documents.js';
+import { buildQuery, getDocument } from '../shared/documents.js';
 import { removeClub } from './removeClub.js';
 import { removeLiveSession } from './removeLiveSession.js';
 
@@ -30,23 +30,29 @@ export async function listReports(context) {
         ...report,
         isTargetPresent: target !== null,
         targetText: target?.[REPORT_TARGETS[report.targetType].textField],
-        targetMediaUrl: target?.mediaUrl ?? target?.avatarUrl ?? undefined,
+        targetMediaUrl: target?.mediaUrl ?? target?.avatarUrl ?? target?.logoUrl ?? undefined,
       };
     }),
   );
 }
 
-/** `target` is `{ targetType, targetId }`. A handled report is deleted. */
-export function closeReports({ db }, target) {
-  return deleteDocuments(db, targetReportsQuery, target);
+/** Deletes the reports about `target`, a `{ targetType, targetId }`, and resolves their count. */
+export async function closeReports({ db }, target) {
+  const { count } = (await buildQuery(db, targetReportsQuery, target).count().get()).data();
+  await deleteDocuments(db, targetReportsQuery, target);
+  return count;
 }
 
+/** The reports are closed also when the content has expired or its author has deleted it. */
 export async function removeContent(context, target) {
   const { targetType, targetId } = target;
   const content = await readTarget(context, target);
-  if (!content) {
+  if (content) {
+    await REMOVERS[targetType](context, content);
+  }
+  const reportCount = await closeReports(context, target);
+  if (!content && reportCount === 0) {
     throw new AppError('notFound', `Content not found: ${targetType}=${targetId}`);
   }
-  await REMOVERS[targetType](context, content);
-  await closeReports(context, target);
+  return reportCount;
 }
