@@ -2,7 +2,7 @@ import { MAX_MANAGER_COUNT } from '../../domain/clubs/club.js';
 import { CLUB_VALUES } from '../../testing/buildClub.js';
 import { createSignedInPlayer } from '../../testing/clients.js';
 import { createClub } from '../../testing/clubs.js';
-import { createIsolatedContext, readDocument } from '../../testing/emulator.js';
+import { createIsolatedContext, readDocument, writeDocument } from '../../testing/emulator.js';
 import { createPlayer, createPlayers } from '../../testing/players.js';
 import { runCommandAs } from '../../testing/runCommandAs.js';
 import { createTournament, readCatalogEntries } from '../../testing/tournaments.js';
@@ -42,6 +42,12 @@ describe('createClub', () => {
     await create('first');
     await create('first');
     expect((await readDocument(`usage/${player.id}`, context)).counts).toEqual({ clubs: 1 });
+  });
+
+  test('saves the values that changed before a retry', async () => {
+    await create('first');
+    await create('first', { name: 'Padel de la Rade' });
+    expect((await readClub('first')).name).toBe('Padel de la Rade');
   });
 
   test('refuses the id of a club that others manage', async () => {
@@ -100,6 +106,12 @@ describe('managers', () => {
 
   test('the last manager cannot leave', () =>
     expect(removeManager(manager.id)).toBeRefusedWith('lastManager'));
+
+  test('a manager cannot leave the club to a suspended one', async () => {
+    await addManager(player.id);
+    await writeDocument(`users/${player.id}`, { suspendedAt: 1 }, context);
+    await expect(removeManager(manager.id)).toBeRefusedWith('lastManager');
+  });
 
   test('one manager remains when two leave at once', async () => {
     const managers = await Promise.all([createSignedInPlayer(), createSignedInPlayer()]);

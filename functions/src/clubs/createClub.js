@@ -1,6 +1,11 @@
 import { object, string } from 'yup';
 import { AppError } from '../../domain/AppError.js';
-import { canManageClub, clubSchema, createClubDocument } from '../../domain/clubs/club.js';
+import {
+  canManageClub,
+  clubSchema,
+  createClubDocument,
+  createClubFields,
+} from '../../domain/clubs/club.js';
 import { encodeTimes } from '../../domain/timeFields.js';
 import { consumeDailyLimits } from '../shared/dailyLimits.js';
 import { getDocuments } from '../shared/documents.js';
@@ -19,7 +24,9 @@ export const createClub = {
     return db.runTransaction(async (transaction) => {
       // Posts and follows name players and clubs in one field, so a club cannot take a player's id.
       const [club, user] = await getDocuments(transaction, [reference, db.doc(`users/${clubId}`)]);
+      // A retry after a lost response, whose values the player may have changed since.
       if (club && canManageClub(club, callerId)) {
+        transaction.update(reference, createClubFields(values));
         return;
       }
       if (club || user) {

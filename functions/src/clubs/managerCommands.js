@@ -6,7 +6,7 @@ import { isActivePlayer } from '../../domain/profile.js';
 import { idSchema } from '../../domain/schemas.js';
 import { assertNotBlocked } from '../matches/assertNotBlocked.js';
 import { consumeDailyLimits } from '../shared/dailyLimits.js';
-import { getDocument } from '../shared/documents.js';
+import { getDocument, getDocuments } from '../shared/documents.js';
 import { notify } from '../shared/notify.js';
 import { readManagedClub } from './readClub.js';
 
@@ -62,8 +62,12 @@ export const removeManager = {
         return;
       }
       const managerIds = club.managerIds.filter((managerId) => managerId !== userId);
-      if (managerIds.length === 0) {
-        throw new AppError('lastManager', `The last manager cannot leave: clubId=${clubId}`);
+      const remainingManagers = await getDocuments(
+        transaction,
+        managerIds.map((managerId) => context.db.doc(`users/${managerId}`)),
+      );
+      if (!remainingManagers.some(isActivePlayer)) {
+        throw new AppError('lastManager', `The last active manager cannot leave: clubId=${clubId}`);
       }
       transaction.update(context.db.doc(`clubs/${clubId}`), { managerIds });
       if (userId !== context.callerId) {

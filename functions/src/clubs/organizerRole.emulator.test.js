@@ -26,6 +26,11 @@ test('a request is listed for the operator', async () => {
   expect(await listOrganizerRequests(context)).toMatchObject([{ userId: player.id, ...REQUEST }]);
 });
 
+test('a request sent again after a lost response is listed once', async () => {
+  await sendRequest();
+  expect(await listOrganizerRequests(context)).toHaveLength(1);
+});
+
 test('a request does not grant the role', async () => {
   expect(await readIsOrganizer()).toBe(false);
 });
