@@ -1,4 +1,4 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { QueryObserver, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
 import { useAccount } from './AccountProvider';
 
@@ -6,6 +6,8 @@ import { useAccount } from './AccountProvider';
  * State that the account keeps on this phone, shared by every component that uses `name`.
  * `definition` is a constant `{ name, schema, defaultValue }`.
  * `updateValue(previous => next)` resolves once the value is stored.
+ * `watchValue(select, listener)` passes `select(value)` now and at each change, before any render,
+ * and returns the function that stops.
  */
 export function useStoredValue(definition) {
   const { accountStorage } = useAccount();
@@ -32,5 +34,18 @@ export function useStoredValue(definition) {
     [accountStorage, name, options, queryClient],
   );
 
-  return { value: data, isLoaded: !isPending, updateValue };
+  const watchValue = useCallback(
+    (select, listener) => {
+      const observer = new QueryObserver(queryClient, {
+        ...options,
+        select,
+        notifyOnChangeProps: ['data'],
+      });
+      listener(observer.getCurrentResult().data);
+      return observer.subscribe((result) => listener(result.data));
+    },
+    [options, queryClient],
+  );
+
+  return { value: data, isLoaded: !isPending, updateValue, watchValue };
 }

@@ -1,4 +1,4 @@
-import { useId } from 'react';
+import { memo, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, {
   Circle,
@@ -27,7 +27,7 @@ const PATHS = {
 };
 const FLOODLIGHT_X_VALUES = [102, 298];
 
-export function CourtIllustration({ style, palette = 'sunset' }) {
+export const CourtIllustration = memo(function CourtIllustration({ style, palette = 'sunset' }) {
   const colors = courtPalettes[palette];
   const id = useId();
   return (
@@ -83,6 +83,6 @@ export function CourtIllustration({ style, palette = 'sunset' }) {
       </Svg>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ container: { overflow: 'hidden' } });

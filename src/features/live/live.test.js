@@ -132,6 +132,15 @@ describe('broadcaster', () => {
     await waitFor(() => expect(getLastSent()).toMatchObject({ pointLog: 'ABB' }));
   });
 
+  test('each point is sent once', async () => {
+    await renderConsole({ isOnline: true });
+    await press('+ Point, Camille / Léo');
+    await press('+ Point, Hugo / Inès');
+    await findScore('points 15');
+    const sentLogs = api.saveBroadcast.mock.calls.map(([, broadcast]) => broadcast.pointLog);
+    expect(sentLogs).toEqual(['', 'A', 'AB']);
+  });
+
   test('a replaced phone stops and keeps its points', async () => {
     api.saveBroadcast.mockRejectedValue(REFUSAL);
     await renderConsole({ broadcast: { pointLog: 'AA' } });
@@ -214,7 +223,7 @@ describe('cards', () => {
   test('a match offers the completed sets of an ended session', async () => {
     const session = buildSession({ ...ENDED, pointLog: buildGames('AAAAAAB') });
     await renderLive(<MatchLiveCard match={match} />, { session });
-    expect(screen.getByText('Live score: 6–0')).toBeOnTheScreen();
+    expect(screen.getByText('Live score: 6–\u20600')).toBeOnTheScreen();
   });
 
   test('a match offers Go live to its players only', async () => {

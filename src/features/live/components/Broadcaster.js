@@ -1,9 +1,10 @@
+import { memo } from 'react';
 import { useBroadcastCamera } from '../hooks/useBroadcastCamera';
 import { BroadcastConsole } from './BroadcastConsole';
 import { BroadcastSetup } from './BroadcastSetup';
 
 /** Keeps the camera and its direction from the setup into the broadcast. */
-export function Broadcaster({ broadcast, match, previousSession }) {
+export const Broadcaster = memo(function Broadcaster({ broadcast, match, previousSession }) {
   const camera = useBroadcastCamera();
 
   if (broadcast?.status === 'live') {
@@ -17,4 +18,4 @@ export function Broadcaster({ broadcast, match, previousSession }) {
       camera={camera}
     />
   );
-}
+});

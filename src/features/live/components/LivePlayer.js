@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { getSessionScore } from '@rebond/functions/domain/live/session';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useIsOnline } from '../../../api/useIsOnline';
@@ -23,7 +23,7 @@ import { StageNotice } from './StageNotice';
 
 const EVENT_COUNT = 3;
 
-function HostHeading({ hostId, venueText }) {
+const HostHeading = memo(function HostHeading({ hostId, venueText }) {
   const host = usePlayer(hostId);
   const getPlayerName = usePlayerName();
   return (
@@ -39,9 +39,9 @@ function HostHeading({ hostId, venueText }) {
       </Column>
     </Row>
   );
-}
+});
 
-function SessionMenu({ matchId, hostId }) {
+const SessionMenu = memo(function SessionMenu({ matchId, hostId }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [isVisible, setIsVisible] = useState(false);
@@ -71,7 +71,7 @@ function SessionMenu({ matchId, hostId }) {
       />
     </>
   );
-}
+});
 
 /** A viewer's screen while `session` is live. The score does not depend on the video. */
 export function LivePlayer({ session }) {

@@ -1,4 +1,5 @@
 import { SECOND_MS } from '@rebond/functions/domain/time';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge, Row } from '../../../components';
@@ -18,7 +19,7 @@ function formatElapsedTime(durationMs) {
 }
 
 /** The elapsed time and the viewer count. A viewer sets `minViewerCount` to count themselves. */
-export function LiveStatus({ matchId, startedAt, minViewerCount = 0 }) {
+export const LiveStatus = memo(function LiveStatus({ matchId, startedAt, minViewerCount = 0 }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormat();
   const elapsedTime = formatElapsedTime(useCurrentTime(SECOND_MS) - startedAt);
@@ -32,6 +33,6 @@ export function LiveStatus({ matchId, startedAt, minViewerCount = 0 }) {
       </View>
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({ status: { flex: 1 } });

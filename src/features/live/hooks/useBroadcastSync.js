@@ -17,7 +17,7 @@ import { useBroadcasts } from './useBroadcasts';
 /** Sends `broadcast` after each change and each reconnection, and ends it with its match. */
 export function useBroadcastSync(broadcast) {
   const { firebase, userId } = useAccount();
-  const { updateBroadcast } = useBroadcasts();
+  const { updateBroadcast, watchBroadcast } = useBroadcasts();
   const { data: match } = useMatchQuery(broadcast.matchId);
   const isOnline = useIsOnline();
   const currentTime = useCurrentTime();
@@ -35,11 +35,16 @@ export function useBroadcastSync(broadcast) {
     },
   });
 
+  // A listener runs before the screen renders the point, so viewers do not wait for that render.
   useEffect(() => {
-    if (isOnline && broadcast.status !== 'interrupted') {
-      sendBroadcast(broadcast);
+    if (isOnline) {
+      return watchBroadcast(broadcastId, (nextBroadcast) => {
+        if (nextBroadcast && nextBroadcast.status !== 'interrupted') {
+          sendBroadcast(nextBroadcast);
+        }
+      });
     }
-  }, [broadcast, isOnline, sendBroadcast]);
+  }, [broadcastId, isOnline, sendBroadcast, watchBroadcast]);
 
   const isMatchOver = match !== undefined && !canHostMatch(match, userId);
   const mustEnd =

@@ -20,7 +20,7 @@ const BROADCASTS = {
 
 /** The broadcasts that this phone hosts, one per match. Each function resolves once stored. */
 export function useBroadcasts() {
-  const { value: broadcasts, isLoaded, updateValue } = useStoredValue(BROADCASTS);
+  const { value: broadcasts, isLoaded, updateValue, watchValue } = useStoredValue(BROADCASTS);
 
   const addBroadcast = (broadcast) =>
     updateValue((items) => [
@@ -39,7 +39,14 @@ export function useBroadcasts() {
     [updateValue],
   );
 
+  /** `listener` receives undefined once the broadcast is removed. */
+  const watchBroadcast = useCallback(
+    (broadcastId, listener) =>
+      watchValue((items) => items.find((item) => item.broadcastId === broadcastId), listener),
+    [watchValue],
+  );
+
   const findBroadcast = (matchId) => broadcasts.find((item) => item.matchId === matchId);
 
-  return { broadcasts, isLoaded, findBroadcast, addBroadcast, updateBroadcast };
+  return { broadcasts, isLoaded, findBroadcast, addBroadcast, updateBroadcast, watchBroadcast };
 }

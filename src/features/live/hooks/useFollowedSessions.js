@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { splitIntoChunks } from '@rebond/functions/domain/collections';
 import { MAX_DISJUNCTION_COUNT } from '@rebond/functions/domain/queryDefinition';
 import { useQueries } from '@tanstack/react-query';
@@ -13,10 +14,14 @@ function combineSessions(queries) {
     .sort((left, right) => right.startedAt - left.startedAt);
 }
 
-/** The live sessions whose `hostId` is a followed player, newest first. */
+/**
+ * The live sessions whose `hostId` is a followed player, newest first. Each point costs a read, so
+ * they update only while the screen is in front.
+ */
 export function useFollowedSessions() {
   const { firebase } = useAccount();
   const { followedUserIds, hiddenUserIds } = useRelations();
+  const isFocused = useIsFocused();
   const visibleUserIds = followedUserIds.filter((userId) => !hiddenUserIds.includes(userId));
 
   return useQueries({
@@ -24,6 +29,7 @@ export function useFollowedSessions() {
       createLiveQueryOptions({
         queryKey: liveKeys.byHosts(hostIds),
         watch: watchLiveSessions(firebase, hostIds),
+        enabled: isFocused,
         meta: { isTransient: true },
       }),
     ),

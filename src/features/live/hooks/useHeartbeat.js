@@ -14,8 +14,10 @@ const RECOUNT_INTERVAL_MS = 10 * SECOND_MS;
 export function useHeartbeat({ matchId, broadcastId }, hasVideo) {
   const { firebase } = useAccount();
   const { updateBroadcast } = useBroadcasts();
-  const { data: session } = useSessionQuery(matchId);
-  const isOnAir = session?.state === 'live' && session.broadcastId === broadcastId;
+  const { data: isOnAir = false } = useSessionQuery(
+    matchId,
+    (session) => session?.state === 'live' && session.broadcastId === broadcastId,
+  );
 
   // When `isOnAir` turns false, the heartbeat either reopens a timed-out session or is refused.
   useRepeatedRequest({

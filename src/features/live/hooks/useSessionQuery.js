@@ -5,8 +5,11 @@ import { createLiveQueryOptions } from '../../../api/liveQueries';
 import { watchSession } from '../api/liveSessions';
 import { liveKeys } from './liveKeys';
 
-/** Follows the session of a match. `data` is null without one, or without a valid `matchId`. */
-export function useSessionQuery(matchId) {
+/**
+ * Follows the session of a match. `data` is null without one, or without a valid `matchId`.
+ * With `select`, the caller renders only when `select(session)` changes.
+ */
+export function useSessionQuery(matchId, select) {
   const { firebase } = useAccount();
   const isValidId = idSchema.required().isValidSync(matchId);
   const query = useQuery(
@@ -14,6 +17,7 @@ export function useSessionQuery(matchId) {
       queryKey: liveKeys.session(matchId),
       watch: watchSession(firebase, matchId),
       enabled: isValidId,
+      select,
       meta: { isTransient: true },
     }),
   );
