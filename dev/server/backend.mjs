@@ -39,6 +39,12 @@ function setTriggersEnabled(isEnabled) {
   return fetch(`http://${HOST}:${PORTS.hub}/functions/${action}`, { method: 'PUT' });
 }
 
+/** Runs `writeData` while the Firestore triggers are off. */
+export async function runWithoutTriggers(writeData) {
+  await setTriggersEnabled(false);
+  await writeData().finally(() => setTriggersEnabled(true));
+}
+
 export async function assertCanStart() {
   assertEmulatorPrograms();
   await assertFreePorts(PORTS);
@@ -64,7 +70,5 @@ export async function startBackend() {
 /** Loads every step of dev/demoData/steps/, or only `stepNames`. */
 export async function loadDemoData(stepNames = []) {
   console.log('Loading the demo data…');
-  await setTriggersEnabled(false);
-  await runProcess('node', ['dev/demoData/load.mjs', ...stepNames]);
-  await setTriggersEnabled(true);
+  await runWithoutTriggers(() => runProcess('node', ['dev/demoData/load.mjs', ...stepNames]));
 }

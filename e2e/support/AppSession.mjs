@@ -1,4 +1,3 @@
-import { expect } from '@playwright/test';
 import { getTranslator } from './translate.mjs';
 
 /** One player's phone. Its locators match only what is on the screen in front. */
@@ -31,7 +30,7 @@ export class AppSession {
   }
 
   expectText(text) {
-    return expect(this.getText(text).first()).toBeVisible();
+    return this.getText(text).first().waitFor();
   }
 
   /** Starts the app again at a deep link path. Its storage and session are kept. */
@@ -41,6 +40,16 @@ export class AppSession {
 
   async restart() {
     await this.page.reload();
+  }
+
+  /** Closing a context fires no `pagehide` event, so the page's listeners are released here. */
+  async close() {
+    if (!this.page.isClosed()) {
+      // The SDK throws when it loses its listeners.
+      this.page.removeAllListeners('pageerror');
+      await this.page.evaluate(() => window.devControls?.releaseListeners());
+    }
+    await this.page.context().close();
   }
 
   /** Changes the dev controls: see docs/development.md. */

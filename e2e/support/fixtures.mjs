@@ -11,15 +11,6 @@ function presetControls(controls) {
   }
 }
 
-async function closeContext(context) {
-  for (const page of context.pages()) {
-    // Closing a context fires no `pagehide` event. The SDK throws when it loses its listeners.
-    page.removeAllListeners('pageerror');
-    await page.evaluate(() => window.devControls?.releaseListeners());
-  }
-  await context.close();
-}
-
 export const test = baseTest.extend({
   /**
    * `openApp(account, options)` opens `path` in a new browser context and signs in as `account`,
@@ -27,7 +18,7 @@ export const test = baseTest.extend({
    * An uncaught error in the page fails the test.
    */
   openApp: async ({ browser }, use) => {
-    const contexts = [];
+    const apps = [];
     const pageErrors = [];
 
     await use(async (account, options = {}) => {
@@ -39,8 +30,9 @@ export const test = baseTest.extend({
         reducedMotion: 'reduce',
         ...contextOptions,
       });
-      contexts.push(context);
       const page = await context.newPage();
+      const app = new AppSession(page, language);
+      apps.push(app);
       page.on('pageerror', (error) => pageErrors.push(error.stack ?? error.message));
 
       const selectedAccount = account && {
@@ -54,19 +46,18 @@ export const test = baseTest.extend({
       await beforeLoad?.(page);
       await page.goto(path);
 
-      const app = new AppSession(page, language);
       if (account) {
         if (!(await sharedContext.auth.getUser(account.id).catch(() => null))) {
           await importAuthUsers(sharedContext.auth, [account]);
         }
         const signInButton = app.getButton(app.t('auth.signIn.continueWithGoogle'));
         await signInButton.click();
-        await expect(signInButton).toBeHidden();
+        await signInButton.waitFor({ state: 'hidden' });
       }
       return app;
     });
 
-    await Promise.all(contexts.map(closeContext));
+    await Promise.all(apps.map((app) => app.close()));
     expect(pageErrors).toEqual([]);
   },
 });
