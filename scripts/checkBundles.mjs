@@ -1,9 +1,10 @@
 // Builds the production bundles into build/bundles/, compiles them to Hermes bytecode and fails
-// when one holds development code.
+// when one holds development code. With --optimize, the bytecode has the size of a release's, and
+// takes minutes longer to compile.
 import { mkdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { parseEnv } from 'node:util';
+import { parseArgs, parseEnv } from 'node:util';
 import { execa } from 'execa';
 import { findDevelopmentSources, getLargestPackages } from './bundleSources.mjs';
 
@@ -19,6 +20,7 @@ const HERMESC_PATHS = {
   win32: 'win64-bin/hermesc.exe',
 };
 
+const { optimize } = parseArgs({ options: { optimize: { type: 'boolean' } } }).values;
 const exampleSettings = Object.fromEntries(
   Object.keys(parseEnv(readFileSync('.env.example', 'utf8'))).map((name) => [name, 'example']),
 );
@@ -48,12 +50,13 @@ async function checkBundle(platform) {
     throw new Error(`The bundle holds development code:\n${developmentSources.join('\n')}`);
   }
 
-  // These flags match a release build, where the debug information goes to the source map.
+  // As in a release build, the debug information goes to the source map.
   const hermescPath = `node_modules/hermes-compiler/hermesc/${HERMESC_PATHS[process.platform]}`;
-  await runCommand`${hermescPath} -O -w -emit-binary -output-source-map -out ${bytecodePath}
-    ${bundlePath}`;
+  await runCommand`${hermescPath} ${optimize ? '-O' : '-O0'} -w -emit-binary -output-source-map
+    -out ${bytecodePath} ${bundlePath}`;
 
-  console.log(`✓ ${platform}: ${formatMegabytes(statSync(bytecodePath).size)} of bytecode`);
+  const size = formatMegabytes(statSync(bytecodePath).size);
+  console.log(`✓ ${platform}: ${size} of ${optimize ? 'optimized' : 'unoptimized'} bytecode`);
   for (const { name, byteCount } of getLargestPackages(sourceMap, 5)) {
     console.log(`    ${formatMegabytes(byteCount)} of source  ${name}`);
   }

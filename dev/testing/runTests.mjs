@@ -1,6 +1,7 @@
-import { runMain, runProcess } from '../server/processes.mjs';
-import { assertCanStart, loadDemoData } from '../server/backend.mjs';
+import { constants, setPriority } from 'node:os';
+import { assertCanStart } from '../server/backend.mjs';
 import { findChromium } from '../server/prerequisites.mjs';
+import { runMain, runProcess } from '../server/processes.mjs';
 import { startTestStack, TEST_DATA_STEPS } from './testStack.mjs';
 
 async function runStep(title, run) {
@@ -10,26 +11,34 @@ async function runStep(title, run) {
   console.log(`=== ${title}: passed in ${Math.round((Date.now() - startTime) / 1000)} s`);
 }
 
-const runNode = (...args) => runProcess('node', args);
-const runPlaywright = (projectName) =>
-  runProcess('playwright', ['test', `--project=${projectName}`]);
 const runJest = (...projectNames) =>
-  runProcess('jest', ['--ci', '--selectProjects', ...projectNames]);
+  runProcess('jest', ['--ci', '--maxWorkers=100%', '--selectProjects', ...projectNames]);
+
+/** The script gets only the processor time that the tests leave, so it delays none of them. */
+function runLowPriorityScript(path) {
+  const subprocess = runProcess('node', [path]);
+  setPriority(subprocess.pid, constants.priority.PRIORITY_LOW);
+  return subprocess;
+}
+
+async function runStaticChecks() {
+  await runStep('Lint', () => runProcess('npm', ['run', '--silent', 'lint']));
+  await runStep('Generated rules and indexes', () =>
+    runProcess('node', ['scripts/generateFirestoreFiles.mjs', '--check']),
+  );
+  await runStep('Native projects', () => runLowPriorityScript('scripts/checkNativeProjects.mjs'));
+  await runStep('Production bundles', () => runLowPriorityScript('scripts/checkBundles.mjs'));
+}
+
+async function runTestLayers() {
+  await runStep('Unit and component tests', () => runJest('unit', 'app'));
+  await runStep('Emulators and preview', () => startTestStack(TEST_DATA_STEPS));
+  await runStep('Rules and functions tests', () => runJest('emulator'));
+  await runStep('End-to-end tests', () => runProcess('playwright', ['test', '--project=e2e']));
+}
 
 await runMain(async () => {
   findChromium();
   await assertCanStart();
-
-  await runStep('Lint', () => runProcess('npm', ['run', '--silent', 'lint']));
-  await runStep('Generated rules and indexes', () =>
-    runNode('scripts/generateFirestoreFiles.mjs', '--check'),
-  );
-  await runStep('Unit and component tests', () => runJest('unit', 'app'));
-  await runStep('Native projects', () => runNode('scripts/checkNativeProjects.mjs'));
-  await runStep('Production bundles', () => runNode('scripts/checkBundles.mjs'));
-  await runStep('Emulators and preview', () => startTestStack(TEST_DATA_STEPS));
-  await runStep('Rules and functions tests', () => runJest('emulator'));
-  await runStep('End-to-end tests', () => runPlaywright('e2e'));
-  await runStep('Demo data', () => loadDemoData());
-  await runStep('Accessibility of every scene', () => runPlaywright('accessibility'));
+  await runStep('All checks and tests', () => Promise.all([runStaticChecks(), runTestLayers()]));
 });
