@@ -30,6 +30,10 @@ export function isSingleGeohash(cell) {
   return cell.bitCount === GEOHASH_BIT_COUNT;
 }
 
+export function areConsecutive(cell, nextCell) {
+  return cell.start + countGeohashes(cell.bitCount) === nextCell.start;
+}
+
 /** Returns the four quarters of `cell`, in geohash order. */
 export function splitCell(cell) {
   const bitCount = cell.bitCount + BITS_PER_SPLIT;

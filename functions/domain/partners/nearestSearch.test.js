@@ -8,6 +8,7 @@ const LYON = { lat: 45.76, lng: 4.84 };
 const CELL_CORNER = { lat: 45, lng: 0 };
 
 const getSortKey = (geohash, id) => `${geohash}/${id}`;
+const addGeohash = (position) => ({ ...position, geohash: createGeohash(position) });
 
 /** An in-memory collection that counts reads as Firestore bills them. */
 function createCollection(locations) {
@@ -18,11 +19,13 @@ function createCollection(locations) {
   const collection = {
     documents,
     readCount: 0,
+    queryCount: 0,
     async fetchRange({ firstGeohash, lastGeohash, cursor, pageSize }) {
       const results = documents
         .filter(({ geohash }) => geohash >= firstGeohash && geohash <= lastGeohash)
         .filter(({ sortKey }) => !cursor || sortKey > getSortKey(...cursor))
         .slice(0, pageSize);
+      collection.queryCount += 1;
       collection.readCount += Math.max(1, results.length);
       return results;
     },
@@ -68,12 +71,8 @@ test.each([
   ['players on a few grid points', LYON, 0.02, createLocationFields],
   ['players of a city', LYON, 0.2, createLocationFields],
   ['players around a cell corner', CELL_CORNER, 2, createLocationFields],
-  [
-    'clubs around the world',
-    { lat: 10, lng: 0 },
-    70,
-    (position) => ({ ...position, geohash: createGeohash(position) }),
-  ],
+  ['clubs around the world', { lat: 10, lng: 0 }, 70, addGeohash],
+  ['clubs of one district', LYON, 0.01, addGeohash],
 ])('the pages list all %s once, nearest first', (_name, center, spreadDegrees, locate) => {
   const position = createPositionArbitrary(center, spreadDegrees);
   const positions = fc.array(position, { maxLength: 150, size: 'max' });
@@ -103,6 +102,15 @@ test.each([1000, 10_000])(
     const baseReadCount = await countFirstPageReads(samplePlayers(LYON, 0.1, 100), LYON);
     const readCount = await countFirstPageReads(samplePlayers(LYON, 0.1, playerCount), LYON);
     expect(readCount).toBeLessThanOrEqual(baseReadCount * 1.5);
+  },
+);
+
+test.each([30, 100, 1000, 10_000])(
+  'the first page of %i players takes at most 20 queries',
+  async (playerCount) => {
+    const collection = createCollection(samplePlayers(LYON, 0.5, playerCount));
+    await findPage(collection, LYON);
+    expect(collection.queryCount).toBeLessThanOrEqual(20);
   },
 );
 
