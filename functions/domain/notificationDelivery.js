@@ -27,5 +27,6 @@ export function createAlertMessage(notification, { language, actor }) {
     ...createNotificationMessage(notification, { language, actor }),
     id: getMessageId(notification),
     recipientId: notification.userId,
+    supersededId: notification.values?.supersededId ?? null,
   };
 }
