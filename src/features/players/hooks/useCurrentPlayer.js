@@ -4,12 +4,15 @@ import { useAccount } from '../../../api/AccountProvider';
 import { createLiveQueryOptions } from '../../../api/liveQueries';
 import { watchUser } from '../api/players';
 import { playerKeys } from './playerKeys';
+import { createRelationsQueryOptions } from './useRelations';
 
 export const CurrentPlayerContext = createContext(null);
 
 /** The account's `users` document: null before onboarding. */
 export function useOwnUserQuery() {
   const { firebase, userId } = useAccount();
+  // The feed's queries need the relations, so they load beside the user instead of after it.
+  useQuery({ ...createRelationsQueryOptions(firebase, userId), notifyOnChangeProps: [] });
   return useQuery(
     createLiveQueryOptions({ queryKey: playerKeys.own, watch: watchUser(firebase, userId) }),
   );

@@ -5,14 +5,16 @@ import { createLiveQueryOptions } from '../../../api/liveQueries';
 import { watchRelations } from '../api/players';
 import { playerKeys } from './playerKeys';
 
+export function createRelationsQueryOptions(firebase, userId) {
+  return createLiveQueryOptions({
+    queryKey: playerKeys.relations,
+    watch: watchRelations(firebase, userId),
+  });
+}
+
 /** Returns `followedUserIds`, `followedClubIds`, `hiddenUserIds`, empty until `isLoaded`. */
 export function useRelations() {
   const { firebase, userId } = useAccount();
-  const { data } = useQuery(
-    createLiveQueryOptions({
-      queryKey: playerKeys.relations,
-      watch: watchRelations(firebase, userId),
-    }),
-  );
+  const { data } = useQuery(createRelationsQueryOptions(firebase, userId));
   return { ...(data ?? EMPTY_RELATIONS), isLoaded: data !== undefined };
 }
