@@ -41,7 +41,7 @@ match /posts/{postId} {
   }
 
   allow read: if isSignedIn();
-  // Deletion is the `deletePost` command, which also removes the reactions and the media.
+  // Deletion is the `deleteOwnPost` command, which also removes the reactions and the media.
   allow create: if isId(postId)
     && hasExactKeys([
       'authorType', 'authorId', 'uploaderId', 'kind', 'caption', 'mediaUrl', 'mediaType', 'matchId',

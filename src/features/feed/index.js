@@ -1,4 +1,4 @@
-import { DraftPublisher } from './components/DraftPublisher';
+import { FeedTask } from './components/FeedTask';
 import { HomeScreen } from './screens/HomeScreen';
 import { MediaViewerScreen } from './screens/MediaViewerScreen';
 import { PostComposerScreen } from './screens/PostComposerScreen';
@@ -21,5 +21,5 @@ export const feedFeature = {
     { name: 'StoryViewer', component: StoryViewerScreen, options: VIEWER_OPTIONS },
     { name: 'MediaViewer', component: MediaViewerScreen, options: VIEWER_OPTIONS },
   ],
-  BackgroundTask: DraftPublisher,
+  BackgroundTask: FeedTask,
 };

@@ -1,6 +1,6 @@
 import { EMPTY_RELATIONS } from '@rebond/functions/domain/profile';
 import { DAY_MS } from '@rebond/functions/domain/time';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { PAGE_SIZE } from '../../api/firestore';
 import { createTestServices } from '../../testing/createTestServices';
 import { buildPlayer, renderWithProviders } from '../../testing/renderWithProviders';
@@ -82,7 +82,9 @@ describe('inbox', () => {
 
   test('pressing an unread row marks it as read and opens its target', async () => {
     await render(<NotificationsScreen />, { inbox: [buildNotification()] });
-    fireEvent.press(screen.getByRole('button', { name: /^Unread: New follower, Léo Bernard/ }));
+    await userEvent.press(
+      screen.getByRole('button', { name: /^Unread: New follower, Léo Bernard/ }),
+    );
     await waitFor(() => expect(notificationsApi.markAsRead).toHaveBeenCalledTimes(1));
     expect(openPath).toHaveBeenCalledWith('/players/leo');
   });
@@ -110,7 +112,7 @@ describe('inbox', () => {
 describe('settings', () => {
   test('a switch turns a muted category back on', async () => {
     await render(<NotificationSettingsScreen />, { mutedCategories: ['live'] });
-    fireEvent.press(screen.getByRole('switch', { name: /^Live matches/, checked: false }));
+    await userEvent.press(screen.getByRole('switch', { name: /^Live matches/, checked: false }));
     await waitFor(() =>
       expect(settingsApi.saveCategory).toHaveBeenCalledWith(expect.anything(), 'camille', {
         category: 'live',
@@ -119,13 +121,23 @@ describe('settings', () => {
     );
   });
 
+  test('a failed change is reported and leaves the switch as it was', async () => {
+    settingsApi.saveCategory.mockRejectedValueOnce({ reason: 'offline' });
+    await render(<NotificationSettingsScreen />);
+    await userEvent.press(screen.getByRole('switch', { name: /^Live matches/ }));
+    expect(await screen.findByText('No connection')).toBeOnTheScreen();
+    expect(screen.getByRole('switch', { name: /^Live matches/ })).toBeChecked();
+  });
+
   test('a refused permission leads to the settings of the phone', async () => {
     const refuse = async () => false;
     const { services } = await render(<NotificationSettingsScreen />, {
       services: createNotificationServices({ hasPermission: refuse, requestPermission: refuse }),
     });
-    fireEvent.press(await screen.findByRole('button', { name: 'Turn on notifications' }));
-    fireEvent.press(await screen.findByRole('button', { name: 'Open settings', disabled: false }));
+    await userEvent.press(await screen.findByRole('button', { name: 'Turn on notifications' }));
+    await userEvent.press(
+      await screen.findByRole('button', { name: 'Open settings', disabled: false }),
+    );
     await waitFor(() => expect(services.externalLinks.openSettings).toHaveBeenCalled());
   });
 });

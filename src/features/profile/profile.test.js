@@ -1,7 +1,9 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { EMPTY_RELATIONS } from '@rebond/functions/domain/profile';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { buildPlayer, renderWithProviders } from '../../testing/renderWithProviders';
 import { signOutOfFirebase } from '../auth/api/session';
+import { MatchEditorScreen } from '../matches/screens/MatchEditorScreen';
 import { updateUser } from '../players/api/players';
 import { playerKeys } from '../players/hooks/playerKeys';
 import { profileKeys } from './hooks/profileKeys';
@@ -14,12 +16,14 @@ import { SettingsScreen } from './screens/SettingsScreen';
 
 jest.mock('../auth/api/session');
 jest.mock('../players/api/players');
+jest.mock('../../api/firestore');
 
+const Stack = createNativeStackNavigator();
 const LEO = buildPlayer({ id: 'leo', displayName: 'Léo Bernard', points: 1043, isRanked: true });
 const POSITION = { lat: 45.76, lng: 4.84 };
 
 const toPages = (items) => ({ pages: [{ items, nextCursor: null }], pageParams: [null] });
-const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
+const pressButton = (name) => userEvent.press(screen.getByRole('button', { name }));
 
 function render(element, { hiddenUserIds = [], cachedData = [], ...options } = {}) {
   return renderWithProviders(element, {
@@ -45,7 +49,7 @@ describe('profile', () => {
 
   test('sharing sends the deep link of the player', async () => {
     const { services } = await render(<PlayerScreen />, { params: { userId: 'leo' } });
-    pressButton('Share profile');
+    await pressButton('Share profile');
     await waitFor(() =>
       expect(services.shareSheet.shareText).toHaveBeenCalledWith(
         'Léo Bernard plays padel on Rebond: rebond://players/leo',
@@ -82,7 +86,13 @@ describe('partners', () => {
   function renderPartners(partners, origin, options) {
     const player = buildPlayer(origin ?? {});
     const search = { minLevel: 3.5, maxLevel: 4.5, side: null, region: player.region, origin };
-    return render(<PartnersScreen />, {
+    const navigator = (
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Partners" component={PartnersScreen} />
+        <Stack.Screen name="MatchEditor" component={MatchEditorScreen} />
+      </Stack.Navigator>
+    );
+    return render(navigator, {
       player,
       cachedData: [[profileKeys.partners(search), toPages(partners)]],
       ...options,
@@ -97,15 +107,22 @@ describe('partners', () => {
     expect(screen.getByText(expectedText)).toBeTruthy();
   });
 
+  test('Invite opens the match editor with the player in a slot', async () => {
+    await renderPartners([LEO], POSITION);
+    await pressButton('Invite Léo Bernard to a match');
+    expect(await screen.findByText('New match')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /Léo/ })).toBeOnTheScreen();
+  });
+
   test('an empty list offers every level', async () => {
     await renderPartners([], POSITION);
-    pressButton('Show all levels');
+    await pressButton('Show all levels');
     expect(await screen.findByRole('button', { name: 'Level 1.0–7.0' })).toBeTruthy();
   });
 
   test('the location prompt stores a rounded position', async () => {
     await renderPartners([LEO], null);
-    pressButton('Share my location');
+    await pressButton('Share my location');
     await screen.findByText('Location updated');
     expect(updateUser.mock.calls[0][2]).toMatchObject(POSITION);
   });
@@ -113,8 +130,8 @@ describe('partners', () => {
   test('a refused location leads to the settings of the phone', async () => {
     const location = { requestPermission: async () => false };
     const { services } = await renderPartners([LEO], null, { services: { location } });
-    pressButton('Share my location');
-    fireEvent.press(await screen.findByRole('button', { name: 'Open settings' }));
+    await pressButton('Share my location');
+    await userEvent.press(await screen.findByRole('button', { name: 'Open settings' }));
     await waitFor(() => expect(services.externalLinks.openSettings).toHaveBeenCalled());
   });
 });
@@ -128,8 +145,8 @@ describe('editing', () => {
 
   test('a one-letter name is refused and nothing is saved', async () => {
     await render(<EditProfileScreen />);
-    fireEvent.changeText(screen.getByLabelText('Display name'), 'A');
-    pressButton('Save');
+    await fireEventAsync.changeText(screen.getByLabelText('Display name'), 'A');
+    await pressButton('Save');
     expect(await screen.findByText('Use at least 2 characters.')).toBeTruthy();
     expect(updateUser).not.toHaveBeenCalled();
   });
@@ -137,8 +154,8 @@ describe('editing', () => {
   test('a failed save is reported and keeps the typed name', async () => {
     updateUser.mockRejectedValueOnce({ reason: 'offline' });
     await render(<EditProfileScreen />);
-    fireEvent.changeText(screen.getByLabelText('Display name'), 'Camille Roux');
-    pressButton('Save');
+    await fireEventAsync.changeText(screen.getByLabelText('Display name'), 'Camille Roux');
+    await pressButton('Save');
     expect(await screen.findByText('No connection')).toBeTruthy();
     expect(screen.getByDisplayValue('Camille Roux')).toBeTruthy();
   });
@@ -147,8 +164,8 @@ describe('editing', () => {
 describe('settings', () => {
   test('choosing an appearance stores it', async () => {
     const { preferences } = await render(<SettingsScreen />);
-    pressButton(/^Appearance/);
-    fireEvent.press(await screen.findByRole('radio', { name: 'Dark' }));
+    await pressButton(/^Appearance/);
+    await userEvent.press(await screen.findByRole('radio', { name: 'Dark' }));
     expect(preferences.updatePreferences).toHaveBeenCalledWith({ appearance: 'dark' });
   });
 
@@ -163,9 +180,9 @@ describe('settings', () => {
   test('sign-out completes when the push service never answers', async () => {
     const pushService = { register: () => new Promise(() => {}) };
     await render(<SettingsScreen />, { services: { pushService } });
-    pressButton('Sign out');
+    await pressButton('Sign out');
     await screen.findByText('Sign out?');
-    fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
+    await userEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
     await waitFor(() => expect(signOutOfFirebase).toHaveBeenCalled(), { timeout: 20_000 });
   });
 });

@@ -9,6 +9,8 @@ export const feedKeys = {
     kinds,
   ],
   ownReaction: (postId) => ['feed', 'ownReaction', postId],
+  reactionChange: ['feed', 'reactionChange'],
+  uploadRemoval: (url) => ['feed', 'uploadRemoval', url],
   cameraPermission: ['feed', 'cameraPermission'],
   activeUpload: ['feed', 'activeUpload'],
 };

@@ -1,9 +1,7 @@
-import { useMutation } from '@tanstack/react-query';
 import { array, object, string } from 'yup';
-import { useAccount } from '../../../api/AccountProvider';
 import { useStoredValue } from '../../../api/useStoredValue';
 import { useServices } from '../../../services/ServicesProvider';
-import { fetchPost } from '../api/posts';
+import { useQueueUploadRemoval } from './useUnusedUploads';
 
 const POST_DRAFTS = {
   name: 'postDrafts',
@@ -28,18 +26,9 @@ const POST_DRAFTS = {
  * post; `mediaUrl` is set once its `file` is uploaded, and `errorReason` holds it until a retry.
  */
 export function useDrafts() {
-  const { firebase } = useAccount();
-  const { mediaFiles, mediaStore } = useServices();
+  const { mediaFiles } = useServices();
   const { value: drafts, updateValue } = useStoredValue(POST_DRAFTS);
-
-  const { mutate: removeUnusedUpload } = useMutation({
-    mutationFn: async ({ id, mediaUrl }) => {
-      // A write that reported a failure may have succeeded, and its post then needs the file.
-      if (mediaUrl && !(await fetchPost(firebase, id))) {
-        await mediaStore.remove(mediaUrl);
-      }
-    },
-  });
+  const queueRemoval = useQueueUploadRemoval();
 
   async function addDraft(content) {
     const file = content.file && (await mediaFiles.persist(content.file));
@@ -60,15 +49,20 @@ export function useDrafts() {
     }
   }
 
+  async function discardDraft(draft) {
+    // In this order, an interruption cannot leave a draft that publishes a removed file.
+    await removeDraft(draft);
+    if (draft.mediaUrl) {
+      await queueRemoval({ url: draft.mediaUrl, postId: draft.id });
+    }
+  }
+
   return {
     drafts,
     addDraft,
     updateDraft,
     removeDraft,
     retryDraft: (draft) => updateDraft(draft, { errorReason: null }),
-    discardDraft(draft) {
-      removeUnusedUpload(draft);
-      return removeDraft(draft);
-    },
+    discardDraft,
   };
 }

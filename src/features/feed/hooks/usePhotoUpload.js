@@ -7,17 +7,19 @@ import { createDocumentId } from '../../../api/firestore';
 import { useToast } from '../../../components';
 import { useServices } from '../../../services/ServicesProvider';
 import { useMediaPreparation } from './useMediaPreparation';
+import { useQueueUploadRemoval } from './useUnusedUploads';
 
 /**
  * For avatars, logos and covers. `uploadPhoto()` picks, compresses and uploads a photo, and resolves
  * its URL, or null after a cancellation or a failure, which a toast reports. `removePhoto(url)`
- * removes a replaced photo if this player uploaded it.
+ * removes a replaced photo once the phone is online, if this player uploaded it.
  */
 export function usePhotoUpload() {
   const { firebase, userId } = useAccount();
   const { mediaStore } = useServices();
   const { showError } = useToast();
   const { pickFile, isPreparing } = useMediaPreparation();
+  const queueRemoval = useQueueUploadRemoval();
   const [progress, setProgress] = useState(0);
 
   const upload = useMutation({
@@ -28,7 +30,7 @@ export function usePhotoUpload() {
     },
     onError: showError,
   });
-  const removal = useMutation({ mutationFn: (url) => mediaStore.remove(url) });
+  const removal = useMutation({ mutationFn: (url) => queueRemoval({ url }) });
 
   async function uploadPhoto() {
     setProgress(0);

@@ -1,6 +1,6 @@
 import { getReactionCount, toggleReaction } from '@rebond/functions/domain/feed/reactions';
 import { HOUR_MS } from '@rebond/functions/domain/time';
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useMutationState, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useAccount } from '../../../api/AccountProvider';
 import { useToast } from '../../../components';
 import { useServices } from '../../../services/ServicesProvider';
@@ -15,30 +15,41 @@ export function useReaction(post) {
   const { haptics } = useServices();
   const { showError } = useToast();
   const queryClient = useQueryClient();
-  const queryKey = feedKeys.ownReaction(post.id);
 
-  const { data: ownReaction = NO_REACTION } = useQuery({
-    queryKey,
+  const { data: savedReaction = NO_REACTION } = useQuery({
+    queryKey: feedKeys.ownReaction(post.id),
     queryFn: () => fetchReaction(firebase, { postId: post.id, userId }),
     staleTime: HOUR_MS,
   });
 
+  // An unconfirmed change stays out of the query cache, which outlives a restart.
+  const pendingChanges = useMutationState({
+    filters: { mutationKey: feedKeys.reactionChange, status: 'pending' },
+    select: ({ state }) => state.variables,
+  });
+  const ownReaction =
+    pendingChanges.filter(({ postId }) => postId === post.id).at(-1)?.reaction ?? savedReaction;
+
   const { mutate } = useMutation({
-    mutationFn: ({ postId, reaction }) =>
-      saveReaction(firebase, { postId, userId, emoji: reaction.emoji }),
-    onError: (error, { postId, previousReaction }) => {
-      queryClient.setQueryData(feedKeys.ownReaction(postId), previousReaction);
+    mutationKey: feedKeys.reactionChange,
+    async mutationFn({ postId, reaction }) {
+      const filter = { queryKey: feedKeys.ownReaction(postId) };
+      // If the app stops before the response, its next start reads the outcome from the server.
+      queryClient.invalidateQueries({ ...filter, refetchType: 'none' });
+      await saveReaction(firebase, { postId, userId, emoji: reaction.emoji });
+      await queryClient.cancelQueries(filter);
+      queryClient.setQueryData(filter.queryKey, reaction);
+    },
+    onError(error, { postId }) {
+      // A read made during the write includes the refused change.
       queryClient.invalidateQueries({ queryKey: feedKeys.ownReaction(postId) });
       showError(error);
     },
   });
 
   function toggleEmoji(emoji) {
-    const reaction = toggleReaction(post, ownReaction, emoji);
     haptics.play('selection');
-    queryClient.cancelQueries({ queryKey });
-    queryClient.setQueryData(queryKey, reaction);
-    mutate({ postId: post.id, reaction, previousReaction: ownReaction });
+    mutate({ postId: post.id, reaction: toggleReaction(post, ownReaction, emoji) });
   }
 
   return {

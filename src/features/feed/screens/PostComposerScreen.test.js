@@ -3,7 +3,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { renderWithProviders } from '../../../testing/renderWithProviders';
 import { createPost } from '../api/posts';
-import { DraftPublisher } from '../components/DraftPublisher';
+import { FeedTask } from '../components/FeedTask';
 import { PostComposerScreen } from './PostComposerScreen';
 
 jest.mock('../api/posts');
@@ -24,7 +24,7 @@ function renderComposer({ mediaStore, ...options } = {}) {
   return renderWithProviders(
     <>
       <PostComposerScreen />
-      <DraftPublisher />
+      <FeedTask />
     </>,
     { isOnline: true, services: { mediaStore }, ...options },
   );

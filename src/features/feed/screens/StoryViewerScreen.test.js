@@ -4,9 +4,6 @@ import { renderWithProviders } from '../../../testing/renderWithProviders';
 import { buildFeedCache, buildStory } from '../testing/feedData';
 import { StoryViewerScreen } from './StoryViewerScreen';
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 const getButton = (name) => screen.getByRole('button', { name });
 const advanceSeconds = (seconds) => act(() => jest.advanceTimersByTimeAsync(seconds * SECOND_MS));
 

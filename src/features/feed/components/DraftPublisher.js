@@ -1,6 +1,0 @@
-import { useDraftPublishing } from '../hooks/useDraftPublishing';
-
-export function DraftPublisher() {
-  useDraftPublishing();
-  return null;
-}
