@@ -1,6 +1,6 @@
 import { createEntry, MAX_ENTRY_COUNT } from '@rebond/functions/domain/schedule/entries';
 import { createReminderNotification } from '@rebond/functions/domain/schedule/reminders';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { buildTournament } from '../../../functions/testing/buildTournament';
 import { i18n } from '../../i18n';
 import { createTestServices } from '../../testing/createTestServices';
@@ -52,7 +52,7 @@ describe('the schedule screen', () => {
   test('lists an ended tournament under Past only', async () => {
     await renderSchedule([buildEntry({ startDate: '2020-03-06', endDate: '2020-03-06' })]);
     expect(screen.getByText('Nothing planned yet')).toBeOnTheScreen();
-    fireEvent.press(screen.getByRole('tab', { name: 'Past' }));
+    await fireEventAsync.press(screen.getByRole('tab', { name: 'Past' }));
     expect(await screen.findByText(tournament.name)).toBeOnTheScreen();
   });
 });
@@ -61,7 +61,7 @@ test('a full schedule refuses another tournament', async () => {
   await renderWithProviders(<ScheduleButton tournament={tournament} />, {
     cachedData: [[SCHEDULE_KEY, buildEntries(MAX_ENTRY_COUNT)]],
   });
-  fireEvent.press(screen.getByRole('button'));
+  await fireEventAsync.press(screen.getByRole('button'));
   expect(await screen.findByText(/100 upcoming tournaments at most/)).toBeOnTheScreen();
 });
 

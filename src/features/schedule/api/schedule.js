@@ -6,12 +6,23 @@ import {
   isSchedulable,
   MAX_ENTRY_COUNT,
 } from '@rebond/functions/domain/schedule/entries';
+import { encodeTimes } from '@rebond/functions/domain/timeFields';
+import { doc, runTransaction } from 'firebase/firestore';
 import { assertOnline } from '../../../api/errors';
-import { deleteDocument, setDocument, watchDocuments } from '../../../api/firestore';
+import { watchDocuments } from '../../../api/firestore';
 import { fetchTournament } from '../../tournamentDetail/api/tournament';
 
 export function watchSchedule(firebase, userId) {
   return watchDocuments(firebase, playerScheduleQuery, { userId }, { pageSize: MAX_ENTRY_COUNT });
+}
+
+/**
+ * A plain write reaches the listener before the server, and waits in memory when the network drops,
+ * so the screen would show a change that closing the app loses. A transaction commits or fails.
+ */
+async function commitWrite({ firestore }, addWrite) {
+  assertOnline();
+  await runTransaction(firestore, async (transaction) => addWrite(transaction), { maxAttempts: 1 });
 }
 
 /** Reads the tournament first, because the copy on screen may have an outdated date. */
@@ -26,10 +37,12 @@ export async function saveEntry(firebase, { userId, tournamentId, reminder }) {
     throw new AppError('tournamentClosed', `Cancelled or ended: tournamentId=${tournamentId}`);
   }
   const entry = createEntry({ userId, tournament, reminder, currentTime });
-  await setDocument(firebase, getEntryPath(userId, tournamentId), entry);
+  const reference = doc(firebase.firestore, getEntryPath(userId, tournamentId));
+  await commitWrite(firebase, (transaction) => transaction.set(reference, encodeTimes(entry)));
   return entry;
 }
 
 export function deleteEntry(firebase, { userId, tournamentId }) {
-  return deleteDocument(firebase, getEntryPath(userId, tournamentId));
+  const reference = doc(firebase.firestore, getEntryPath(userId, tournamentId));
+  return commitWrite(firebase, (transaction) => transaction.delete(reference));
 }
