@@ -1,4 +1,5 @@
-// The values of these notifications are the `tournament` summary of a schedule entry.
+// The values of these notifications are the `tournament` summary of a schedule entry. A change of
+// tournament adds `supersededId`, the phone's reminder that its alert cancels.
 import { format } from 'date-fns/format';
 import { enGB } from 'date-fns/locale/en-GB';
 import { fr } from 'date-fns/locale/fr';

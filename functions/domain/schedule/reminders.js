@@ -52,3 +52,9 @@ export function createReminderNotification(entry) {
     values: entry.tournament,
   };
 }
+
+/** Returns the id of the reminder that the phone must cancel after an entry's update, or null. */
+export function getSupersededReminderId(entry, updatedEntry) {
+  const isSuperseded = entry.remindAt !== null && entry.remindAt !== updatedEntry.remindAt;
+  return isSuperseded ? createReminderNotification(entry).id : null;
+}

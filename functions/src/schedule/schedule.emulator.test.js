@@ -1,6 +1,8 @@
 import { inboxQuery } from '../../domain/queries/notifications.js';
+import { getEntryPath } from '../../domain/schedule/entries.js';
 import { createReminderNotification } from '../../domain/schedule/reminders.js';
 import { HOUR_MS } from '../../domain/time.js';
+import { encodeTimes } from '../../domain/timeFields.js';
 import { createIsolatedContext, writeDocument } from '../../testing/emulator.js';
 import { createScheduleEntry, readScheduleEntry } from '../../testing/schedule.js';
 import { createTournament } from '../../testing/tournaments.js';
@@ -103,6 +105,20 @@ describe('a change of tournament', () => {
     expect(await readInboxTypes()).toEqual(['tournamentCancelled']);
   });
 
+  test.each([
+    ['a new date', NEXT_WEEK],
+    ['a cancellation', { status: 'cancelled' }],
+  ])('supersedes the phone’s reminder after %s', async (_name, changes) => {
+    await changeTournament(changes);
+    const [{ values }] = await readInbox();
+    expect(values.supersededId).toBe(createReminderNotification(entry).id);
+  });
+
+  test('keeps the phone’s reminder after a new venue', async () => {
+    await changeTournament({ venueText: 'Padel du Lac' });
+    expect(await readInbox()).toMatchObject([{ values: { supersededId: null } }]);
+  });
+
   test('notifies once when the sync is repeated', async () => {
     await changeTournament(NEXT_WEEK);
     await changeTournament(NEXT_WEEK, context.currentTime + 1);
@@ -110,10 +126,13 @@ describe('a change of tournament', () => {
   });
 
   test('reaches more players than one page holds', async () => {
-    const otherPlayers = Array.from({ length: 205 }, (_item, index) => ({ id: `player-${index}` }));
-    await Promise.all(
-      otherPlayers.map((other) => createScheduleEntry(other, tournament, 'day', context)),
-    );
+    const batch = context.db.batch();
+    for (let index = 0; index < 205; index += 1) {
+      const userId = `player-${index}`;
+      const reference = context.db.doc(getEntryPath(userId, tournament.id));
+      batch.set(reference, encodeTimes({ ...entry, userId }));
+    }
+    await batch.commit();
     await changeTournament({ status: 'cancelled' });
     const notifications = await context.db.collection('notifications').count().get();
     expect(notifications.data().count).toBe(206);

@@ -1,6 +1,7 @@
 import { paths } from '../../domain/links.js';
 import { tournamentEntriesQuery } from '../../domain/queries/schedule.js';
 import { getEntryUpdate } from '../../domain/schedule/entries.js';
+import { getSupersededReminderId } from '../../domain/schedule/reminders.js';
 import { encodeTimes } from '../../domain/timeFields.js';
 import { getDocuments, iteratePages } from '../shared/documents.js';
 import { notify } from '../shared/notify.js';
@@ -11,6 +12,7 @@ export function syncEntry(transaction, context, entry, tournament) {
   if (!update) {
     return entry;
   }
+  const updatedEntry = { ...entry, ...update.changes };
   transaction.update(context.db.doc(`scheduleEntries/${entry.id}`), encodeTimes(update.changes));
   if (update.notificationType) {
     notify(transaction, context, {
@@ -18,10 +20,13 @@ export function syncEntry(transaction, context, entry, tournament) {
       eventKey: `tournament_${tournament.id}`,
       type: update.notificationType,
       path: paths.tournament(tournament.id),
-      values: update.changes.tournament,
+      values: {
+        ...updatedEntry.tournament,
+        supersededId: getSupersededReminderId(entry, updatedEntry),
+      },
     });
   }
-  return { ...entry, ...update.changes };
+  return updatedEntry;
 }
 
 /**
