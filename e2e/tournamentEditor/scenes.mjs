@@ -31,6 +31,16 @@ export const scenes = {
     return app;
   },
   registration: (openApp) => openStep(openApp, 'registration'),
+  async resumed(openApp) {
+    const app = await openStep(openApp, 'registration');
+    await app.updateControls({ isOffline: true });
+    await app.press(app.t('tournamentEditor.publish'));
+    await app.waitForStoredText('"value":{"tournamentId"');
+    await app.updateControls({ isOffline: false });
+    await app.open('/tournament-editor');
+    await app.expectText(app.t('tournamentEditor.resumed'));
+    return app;
+  },
   async 'my-tournaments'(openApp) {
     const app = await openApp(getDemoAccount('manager'), { path: '/my-tournaments' });
     await app.expectText('Nocturne des Canuts');

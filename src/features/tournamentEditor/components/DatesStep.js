@@ -5,22 +5,12 @@ import { parseISO } from 'date-fns/parseISO';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button, DateTimeField } from '../../../components';
+import { CalendarDateField } from '../../tournaments/components/CalendarDateField';
 import { useToday } from '../../tournaments/hooks/useToday';
 import { useEditorField, useSetFields } from './formFields';
 
 // The time picker takes a Date. On this day no time zone changes its clock.
 const TIME_PICKER_DATE = '2001-01-15';
-
-function CalendarDateField({ value, minimumDate, onChange, ...fieldProps }) {
-  return (
-    <DateTimeField
-      {...fieldProps}
-      value={value && parseISO(value)}
-      minimumDate={parseISO(minimumDate)}
-      onChange={(date) => onChange(lightFormat(date, 'yyyy-MM-dd'))}
-    />
-  );
-}
 
 function StartTimeField() {
   const { t } = useTranslation();

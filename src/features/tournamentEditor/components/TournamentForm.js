@@ -43,13 +43,14 @@ const STEPS = [
   },
 ];
 
-export function TournamentForm({ title, source, isEditing, publisher, publishers }) {
+export function TournamentForm({ title, publishers, ...formOptions }) {
+  const { isEditing, unsentPublication } = formOptions;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { showToast } = useToast();
   const getErrorMessage = useErrorMessage();
-  const { form, saveMutation } = useTournamentForm({ source, isEditing, publisher });
-  const allowRemoval = useDiscardWarning(form.formState.isDirty);
+  const { form, saveMutation } = useTournamentForm(formOptions);
+  const allowRemoval = useDiscardWarning(form.formState.isDirty || Boolean(unsentPublication));
   const [stepIndex, setStepIndex] = useState(0);
   const { name, fieldNames, Content } = STEPS[stepIndex];
   const isLastStep = stepIndex === STEPS.length - 1;
@@ -122,6 +123,9 @@ export function TournamentForm({ title, source, isEditing, publisher, publishers
         <Text color="textSecondary">{t(`tournamentEditor.steps.${name}.message`)}</Text>
       </Column>
       <Column gap={spacing.lg}>
+        {Boolean(unsentPublication) && stepIndex === 0 && (
+          <Notice tone="accent" icon="history" message={t('tournamentEditor.resumed')} />
+        )}
         <FormProvider {...form}>
           <Content publishers={isEditing ? [] : publishers} />
         </FormProvider>

@@ -19,5 +19,7 @@ export function usePublishedTournaments({ value: clubId, club }, period) {
   return usePagedQuery({
     queryKey: getPublishedKey(clubId, period),
     fetchPage: (cursor) => fetchPublishedPage(firebase, { ...owner, period, today }, cursor),
+    // A stored page that lacks the last publication would lead the owner to publish it again.
+    staleTime: 0,
   });
 }

@@ -6,13 +6,14 @@ import {
   getEditableFields,
 } from '@rebond/functions/domain/tournamentEditor/publishing';
 import { tournamentSchema } from '@rebond/functions/domain/tournaments/tournamentSchema';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useAccount } from '../../../api/AccountProvider';
 import { createDocumentId } from '../../../api/firestore';
 import { useCurrentPlayer } from '../../players/hooks/useCurrentPlayer';
 import { useToday } from '../../tournaments/hooks/useToday';
 import { createTournament, updateTournament } from '../api/publishing';
+import { usePublicationStorage } from './usePublicationStorage';
 import { useTournamentMutation } from './useTournamentMutation';
 
 const BLANK_FIELDS = {
@@ -35,20 +36,25 @@ const BLANK_FIELDS = {
 };
 
 /**
- * Edits `source` when `isEditing`, and otherwise creates a copy of it, or a blank tournament, for
- * `publisher`. `saveMutation` resolves with the tournament's id.
+ * Edits `source` when `isEditing`, and otherwise creates a copy of it, `unsentPublication` or a blank
+ * tournament, for `publisher`. `saveMutation` resolves with the tournament's id.
  */
-export function useTournamentForm({ source, isEditing, publisher }) {
+export function useTournamentForm({ source, unsentPublication, isEditing, publisher }) {
   const { firebase } = useAccount();
   const { region } = useCurrentPlayer();
   const today = useToday(source?.region);
-  const [tournamentId] = useState(() => (isEditing ? source.id : createDocumentId(firebase)));
+  const [tournamentId] = useState(() =>
+    isEditing ? source.id : (unsentPublication?.tournamentId ?? createDocumentId(firebase)),
+  );
+  const storePublication = usePublicationStorage(Boolean(unsentPublication));
+  const sentChangesRef = useRef({});
 
   const [initialFields] = useState(() => {
     if (source) {
       return isEditing ? getEditableFields(source) : createDuplicateFields(source, today);
     }
-    return { ...BLANK_FIELDS, region, ...(publisher.club && getClubVenueFields(publisher.club)) };
+    const venueFields = publisher.club && getClubVenueFields(publisher.club);
+    return { ...BLANK_FIELDS, region, ...venueFields, ...unsentPublication?.fields };
   });
 
   const form = useForm({
@@ -57,15 +63,26 @@ export function useTournamentForm({ source, isEditing, publisher }) {
     defaultValues: { ...initialFields, clubId: publisher.value },
   });
 
+  /** A failed attempt may have been applied, so a field that it changed is sent even if reverted. */
+  function sendChanges(fields) {
+    const names = Object.keys({
+      ...sentChangesRef.current,
+      ...getChangedFields(initialFields, fields),
+    });
+    const changes = Object.fromEntries(names.map((name) => [name, fields[name]]));
+    sentChangesRef.current = changes;
+    return updateTournament(firebase, { tournamentId, changes });
+  }
+
+  async function publish(publication) {
+    await storePublication(publication);
+    await createTournament(firebase, publication);
+  }
+
   const saveMutation = useTournamentMutation(async () => {
     const { clubId, ...values } = form.getValues();
     const fields = tournamentSchema.cast(values);
-    if (isEditing) {
-      const changes = getChangedFields(initialFields, fields);
-      await updateTournament(firebase, { tournamentId, changes });
-    } else {
-      await createTournament(firebase, { tournamentId, clubId, fields });
-    }
+    await (isEditing ? sendChanges(fields) : publish({ tournamentId, clubId, fields }));
     return tournamentId;
   });
 

@@ -1,12 +1,12 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { tournamentKeys } from '../../tournaments/hooks/tournamentKeys';
 
-/** Refreshes the lists and the catalog after `mutationFn`, without waiting for them. */
+/** Refreshes the lists and the catalog, after a failure too, which may be a lost response. */
 export function useTournamentMutation(mutationFn) {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn,
-    onSuccess() {
+    onSettled() {
       queryClient.invalidateQueries({ queryKey: tournamentKeys.all });
     },
   });

@@ -1,17 +1,13 @@
-import { lightFormat } from 'date-fns/lightFormat';
-import { parseISO } from 'date-fns/parseISO';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { DateTimeField, Row } from '../../../components';
-
-const formatCalendarDate = (date) => lightFormat(date, 'yyyy-MM-dd');
+import { Row } from '../../../components';
+import { CalendarDateField } from './CalendarDateField';
 
 /** `value` is `{ fromDate, toDate }`. Moving one end past the other moves both. */
 export function DateRangeFields({ value, minimumDate, onChange }) {
   const { t } = useTranslation();
 
-  function changeDate(name, pickedDate) {
-    const date = formatCalendarDate(pickedDate);
+  function changeDate(name, date) {
     const range = { ...value, [name]: date };
     onChange(range.fromDate <= range.toDate ? range : { fromDate: date, toDate: date });
   }
@@ -20,10 +16,10 @@ export function DateRangeFields({ value, minimumDate, onChange }) {
     <Row wrap align="flex-start">
       {['fromDate', 'toDate'].map((name) => (
         <View key={name} style={styles.field}>
-          <DateTimeField
+          <CalendarDateField
             label={t(`tournaments.filters.${name}`)}
-            value={parseISO(value[name])}
-            minimumDate={parseISO(minimumDate)}
+            value={value[name]}
+            minimumDate={minimumDate}
             onChange={(date) => changeDate(name, date)}
           />
         </View>
