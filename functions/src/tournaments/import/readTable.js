@@ -1,28 +1,13 @@
 import chardet from 'chardet';
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
+import { tournamentSchema } from '../../../domain/tournaments/tournamentSchema.js';
 import { normalizeKeyword } from './parseCells.js';
 
-const REQUIRED_COLUMNS = [
-  'externalRef',
-  'name',
-  'type',
-  'category',
-  'gender',
-  'startDate',
-  'endDate',
-  'region',
-  'venueText',
-  'city',
-  'lat',
-  'lng',
-  'surface',
-  'federation',
-];
+const COLUMNS = ['externalRef', ...Object.keys(tournamentSchema.fields), 'status'];
 const OPTIONAL_COLUMNS = ['level', 'startTime', 'registrationInfo', 'registrationUrl', 'status'];
-const COLUMNS_BY_KEYWORD = new Map(
-  [...REQUIRED_COLUMNS, ...OPTIONAL_COLUMNS].map((column) => [normalizeKeyword(column), column]),
-);
+const REQUIRED_COLUMNS = COLUMNS.filter((column) => !OPTIONAL_COLUMNS.includes(column));
+const COLUMNS_BY_KEYWORD = new Map(COLUMNS.map((column) => [normalizeKeyword(column), column]));
 const INVISIBLE_CHARACTERS = /(?![\n\t])[\p{Control}\u200b\ufeff]/gu;
 const HEADER_LINE = /^.*external\W?_?ref.*$/im;
 
