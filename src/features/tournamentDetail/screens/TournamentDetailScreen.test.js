@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { buildTournament } from '../../../../functions/testing/buildTournament';
 import { renderWithProviders } from '../../../testing/renderWithProviders';
 import { tournamentKeys } from '../../tournaments/hooks/tournamentKeys';
@@ -16,7 +16,7 @@ function renderDetail(overrides) {
   return renderScreen(tournament.id, [[getTournamentKey(tournament.id), tournament]]);
 }
 
-const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
+const pressButton = (name) => fireEventAsync.press(screen.getByRole('button', { name }));
 
 test('the reminder is one day before by default', async () => {
   await renderDetail();
@@ -50,13 +50,13 @@ test.each([
 test('the registration button names the host that it opens', async () => {
   const registrationUrl = 'https://club.example@www.example.com/form';
   const { services } = await renderDetail({ registrationUrl });
-  pressButton('Register on example.com');
+  await pressButton('Register on example.com');
   await waitFor(() => expect(services.externalLinks.openUrl).toHaveBeenCalledWith(registrationUrl));
 });
 
 test('directions lead to the venue', async () => {
   const { services } = await renderDetail({ lat: 45.7, lng: 4.8 });
-  pressButton('Directions');
+  await pressButton('Directions');
   await waitFor(() =>
     expect(services.externalLinks.openDirections).toHaveBeenCalledWith({ lat: 45.7, lng: 4.8 }),
   );
@@ -64,7 +64,7 @@ test('directions lead to the venue', async () => {
 
 test('sharing includes the link', async () => {
   const { services } = await renderDetail();
-  pressButton('Share');
+  await pressButton('Share');
   await waitFor(() =>
     expect(services.shareSheet.shareText).toHaveBeenCalledWith(
       expect.stringContaining('rebond://tournaments/tournament-1'),
@@ -74,7 +74,7 @@ test('sharing includes the link', async () => {
 
 test('adding it offline says that there is no connection', async () => {
   await renderDetail();
-  pressButton('Add to schedule');
+  await pressButton('Add to schedule');
   expect(await screen.findByText('No connection')).toBeOnTheScreen();
 });
 

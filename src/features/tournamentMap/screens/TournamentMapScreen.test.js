@@ -1,6 +1,6 @@
 import { AppError } from '@rebond/functions/domain/AppError';
 import { getRegion } from '@rebond/functions/domain/regions';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { useImperativeHandle } from 'react';
 import { Button, View } from 'react-native';
 import { buildTournament } from '../../../../functions/testing/buildTournament';
@@ -40,7 +40,7 @@ async function renderMap({ tournamentCount = 2, failureReason } = {}) {
 }
 
 async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
+  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('the map draws 25 km around the player', async () => {
@@ -76,7 +76,7 @@ test('a pin of 85 opens the list of its venue', async () => {
 test('filters that leave nothing can be cleared', async () => {
   await renderMap();
   await pressButton('Surface');
-  fireEvent.press(await screen.findByRole('radio', { name: 'Clay' }));
+  await userEvent.press(await screen.findByRole('radio', { name: 'Clay' }));
   await pressButton('Clear filters');
   expect(await screen.findByText('See 2 tournaments')).toBeOnTheScreen();
 });

@@ -7,7 +7,6 @@ import { fetchShardVersions, fetchTournamentPage } from '../api/tournaments';
 import { tournamentKeys } from '../hooks/tournamentKeys';
 import { TournamentsScreen } from './TournamentsScreen';
 
-jest.useFakeTimers({ now: Date.parse('2027-03-03T12:00Z') });
 jest.mock('../api/tournaments');
 jest.mock('../../schedule/components/ScheduleButton', () => ({ ScheduleButton: () => null }));
 jest.mock('../../tournamentEditor/hooks/useCanPublishTournaments');
@@ -29,6 +28,8 @@ const BESANCON = buildTournament({
   city: 'Besançon',
   region: 'Bourgogne-Franche-Comté',
 });
+
+beforeEach(() => jest.setSystemTime(Date.parse('2027-03-03T12:00Z')));
 
 function renderScreen({ tournaments = [CANUTS, FOREZ, BESANCON], ...options } = {}) {
   return renderWithProviders(<TournamentsScreen />, {
@@ -137,7 +138,7 @@ test('the filters are remembered after a restart', async () => {
   await renderScreen({ services });
   await press('Remove the filter Auvergne-Rhône-Alpes');
   await expectListed(BESANCON, FOREZ, CANUTS);
-  screen.unmount();
+  await screen.unmountAsync();
 
   await renderScreen({ services });
   await expectListed(BESANCON, FOREZ, CANUTS);
