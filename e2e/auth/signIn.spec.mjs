@@ -1,4 +1,4 @@
-import { createId, readDocument } from '../../functions/testing/emulator.js';
+import { createId, readDocument, writeDocument } from '../../functions/testing/emulator.js';
 import { createPlayer } from '../../functions/testing/players.js';
 import { expect, test } from '../support/fixtures.mjs';
 import { chooseRegion } from './onboarding.mjs';
@@ -29,7 +29,20 @@ test('onboarding completes when location is refused', async ({ openApp }) => {
 });
 
 test('the session survives a restart', async ({ openApp }) => {
+  const player = await createPlayer();
+  const app = await openApp(player, { path: '/profile' });
+  await app.restart();
+  // Only a signed-in player can read the new name.
+  await writeDocument(`users/${player.id}`, { displayName: 'Zoé Renamed' });
+  await app.expectText('Zoé Renamed');
+});
+
+test('a restart opens the cached Home while the session is being verified', async ({ openApp }) => {
   const app = await openApp(await createPlayer());
+  await app.expectText('Follow players or clubs');
+  await app.waitForStoredText('hiddenUserIds');
+  // The request stays unanswered, as on a weak network.
+  await app.page.route(/accounts:lookup/, () => {});
   await app.restart();
   await expect(app.getByRole('tab', 'Home')).toBeVisible();
 });

@@ -19,7 +19,7 @@ const ACCOUNT_STATUS_ROUTES = [{ name: 'AccountStatus', component: AccountStatus
 const PLAYER_ROUTES = [{ name: 'Tabs', component: TabNavigator }, ...stackRoutes];
 const OVERLAYS = features.map((feature) => feature.Overlay).filter(Boolean);
 
-function AccountNavigator() {
+function AccountNavigator({ isSessionLoaded }) {
   const isRestoringCache = useIsRestoring();
   const { data: user } = useOwnUserQuery();
 
@@ -27,7 +27,8 @@ function AccountNavigator() {
     return null;
   }
   if (user === null) {
-    return <StackNavigator key="onboarding" routes={ONBOARDING_ROUTES} />;
+    // The form starts with the name of the Google account, which comes with the session.
+    return isSessionLoaded && <StackNavigator key="onboarding" routes={ONBOARDING_ROUTES} />;
   }
   if (!isActivePlayer(user)) {
     return <StackNavigator key="accountStatus" routes={ACCOUNT_STATUS_ROUTES} />;
@@ -54,16 +55,13 @@ export function RootNavigator() {
   const { isLoaded, userId } = useSignedInUserId();
   useRevokedSessionCleanup({ isLoaded, userId });
 
-  if (!isLoaded) {
-    return null;
-  }
   if (!userId) {
-    return <StackNavigator routes={SIGN_IN_ROUTES} />;
+    return isLoaded && <StackNavigator routes={SIGN_IN_ROUTES} />;
   }
   return (
     <AccountProvider key={userId} userId={userId}>
       <AccountErrorBoundary>
-        <AccountNavigator />
+        <AccountNavigator isSessionLoaded={isLoaded} />
       </AccountErrorBoundary>
     </AccountProvider>
   );
