@@ -12,10 +12,11 @@ export function AccountProvider({ userId, children }) {
   const { firebase, storage, crashReporter } = useServices();
   const [{ account, queryClient, persistOptions }] = useState(() => {
     const accountStorage = createScopedStorage(storage, userId);
+    const client = createQueryClient(crashReporter);
     return {
       account: { userId, firebase, accountStorage },
-      queryClient: createQueryClient(crashReporter),
-      persistOptions: createPersistOptions(accountStorage),
+      queryClient: client,
+      persistOptions: createPersistOptions(accountStorage, client),
     };
   });
 

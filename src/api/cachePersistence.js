@@ -17,11 +17,18 @@ function keepFirstPages(data) {
   };
 }
 
-/** Keeps the most recently updated queries that fit, each marked as a success. */
-function selectStoredQueries(queries) {
+/**
+ * Keeps the queries that fit, each marked as a success: those in use first, since the app cannot
+ * start offline without the player's own document, then the most recently updated.
+ */
+function selectStoredQueries(queries, queryCache) {
+  const isInUse = (query) => Boolean(queryCache.get(query.queryHash)?.isActive());
   let totalLength = 0;
   return [...queries]
-    .sort((left, right) => right.state.dataUpdatedAt - left.state.dataUpdatedAt)
+    .sort(
+      (left, right) =>
+        isInUse(right) - isInUse(left) || right.state.dataUpdatedAt - left.state.dataUpdatedAt,
+    )
     .map(({ promise, ...query }) => ({
       ...query,
       state: { ...query.state, status: 'success', error: null, fetchFailureReason: null },
@@ -33,7 +40,7 @@ function selectStoredQueries(queries) {
 }
 
 /** Stores every query that has data, except those with `meta: { isTransient: true }`. */
-export function createPersistOptions(accountStorage) {
+export function createPersistOptions(accountStorage, queryClient) {
   return {
     maxAge: 60 * DAY_MS,
     persister: createAsyncStoragePersister({
@@ -45,7 +52,10 @@ export function createPersistOptions(accountStorage) {
       },
       serialize: (client) => ({
         ...client,
-        clientState: { mutations: [], queries: selectStoredQueries(client.clientState.queries) },
+        clientState: {
+          mutations: [],
+          queries: selectStoredQueries(client.clientState.queries, queryClient.getQueryCache()),
+        },
       }),
       deserialize: (client) => client,
     }),

@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, QueryObserver } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
   persistQueryClientSave,
@@ -10,8 +10,9 @@ import { createScopedStorage } from './scopedStorage';
 const createClient = () => new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
 
 async function saveAndRestore(fillCache) {
-  const options = createPersistOptions(createScopedStorage(createMemoryStorage(), 'ana'));
   const [savedClient, restoredClient] = [createClient(), createClient()];
+  const storage = createScopedStorage(createMemoryStorage(), 'ana');
+  const options = createPersistOptions(storage, savedClient);
   await fillCache(savedClient);
   await persistQueryClientSave({ queryClient: savedClient, ...options });
   await persistQueryClientRestore({ queryClient: restoredClient, ...options });
@@ -55,4 +56,13 @@ test('drops the oldest query when the cache is too large', async () => {
       .getAll()
       .map((query) => query.queryKey),
   ).toEqual([['new']]);
+});
+
+test('keeps an old query that is in use when the cache is too large', async () => {
+  const client = await saveAndRestore((savedClient) => {
+    savedClient.setQueryData(['own'], 'x'.repeat(700_000), { updatedAt: 1 });
+    savedClient.setQueryData(['new'], 'x'.repeat(700_000), { updatedAt: 2 });
+    new QueryObserver(savedClient, { queryKey: ['own'], staleTime: Infinity }).subscribe(() => {});
+  });
+  expect(client.getQueryData(['own'])).toBeDefined();
 });
