@@ -21,6 +21,9 @@ export function createFakeLocalNotifications({ controls, storage }) {
     store.getState().displayed.filter((message) => message.id !== id);
 
   async function display(message) {
+    if (message.supersededId) {
+      cancel(message.supersededId);
+    }
     store.update({ scheduled: getScheduledExcept(message.id) });
     if (!controls.isPermissionGranted('notifications') || findDisplayed(message.id)) {
       return;

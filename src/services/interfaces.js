@@ -33,6 +33,7 @@
  * @typedef {{ id: string, title: string, body: string, path: string }} Message
  *   `path` is a deep link path such as `/matches/abc`. Messages with the same `id` display once.
  *   A pushed message also has `recipientId`, the account that it was sent to.
+ *   `supersededId`, if set, names a scheduled message that displaying this one cancels.
  *
  * @typedef {object} GoogleSignIn
  * @property {() => Promise<string|null>} requestIdToken Rejects with reason `offline` without a network.

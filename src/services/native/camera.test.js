@@ -32,7 +32,6 @@ function renderCamera(props) {
 }
 
 beforeEach(() => useCameraDevice.mockReturnValue({ id: 'back' }));
-afterEach(() => jest.useRealTimers());
 
 test('resolves false when the camera is denied', async () => {
   Camera.requestCameraPermission.mockResolvedValue('denied');
@@ -54,7 +53,6 @@ test('resolves a photo with a file URI and its size', async () => {
 });
 
 test('stops a recording before maxDurationSeconds', async () => {
-  jest.useFakeTimers();
   const recording = renderCamera().recordVideo({ maxDurationSeconds: 60 });
   jest.advanceTimersByTime(59_999);
   await expect(recording).resolves.toMatchObject({ mediaType: 'video', durationSeconds: 59.6 });

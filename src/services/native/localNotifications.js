@@ -68,12 +68,19 @@ export function createLocalNotifications(storage) {
   notifee.onForegroundEvent(handleEvent);
   notifee.onBackgroundEvent(handleEvent);
 
+  async function cancel(id) {
+    await notifee.cancelNotification(id);
+    await history.remove(id);
+  }
+
   return {
     requestPermission: async () => isAuthorized(await notifee.requestPermission()),
     hasPermission: async () => isAuthorized(await notifee.getNotificationSettings()),
     getScheduledIds: () => notifee.getTriggerNotificationIds(),
+    cancel,
 
     async display(message) {
+      if (message.supersededId) await cancel(message.supersededId);
       const isScheduled = (await notifee.getTriggerNotificationIds()).includes(message.id);
       const isNew = await history.add(message.id);
       if (isScheduled) await notifee.cancelTriggerNotification(message.id);
@@ -88,11 +95,6 @@ export function createLocalNotifications(storage) {
       if (time <= Date.now()) return;
       await notifee.createTriggerNotification(notification, trigger);
       await history.add(message.id);
-    },
-
-    async cancel(id) {
-      await notifee.cancelNotification(id);
-      await history.remove(id);
     },
 
     async cancelAll() {

@@ -72,6 +72,11 @@ describe('display', () => {
     expect(notifee.displayNotification).toHaveBeenCalledTimes(1);
   });
 
+  test('cancels the scheduled message that it supersedes', async () => {
+    await notifications.display({ ...message, id: 'rescheduled', supersededId: message.id });
+    expect(notifee.cancelNotification).toHaveBeenCalledWith(message.id);
+  });
+
   test('shows a message whose scheduled copy was cancelled', async () => {
     await notifications.schedule(message, getFutureTime());
     await notifications.cancel(message.id);

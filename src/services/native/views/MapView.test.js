@@ -49,7 +49,6 @@ test('converts the radius of the circle to meters', () => {
 });
 
 test('stops rasterizing a marker once it has rendered', () => {
-  jest.useFakeTimers();
   renderMap({ markers: [{ id: 'a', lat: 45, lng: 4, label: 'Open de Lyon' }] });
   act(() => jest.runOnlyPendingTimers());
   expect(screen.getByLabelText('Open de Lyon')).toHaveProp('tracksViewChanges', false);

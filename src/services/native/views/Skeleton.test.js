@@ -21,8 +21,6 @@ function renderSkeleton({ isAnimated }) {
 const reportLayout = () =>
   fireEvent(screen.root, 'layout', { nativeEvent: { layout: { width: 300, height: 12 } } });
 
-beforeEach(() => jest.useFakeTimers());
-
 test('keeps the size of a placeholder whose style is an array', () => {
   renderSkeleton({ isAnimated: false });
   expect(findHosts('View').at(-1)).toHaveStyle({ width: 80, height: 12 });
