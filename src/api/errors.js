@@ -5,6 +5,7 @@ const REASONS_BY_FIREBASE_CODE = {
   'auth/network-request-failed': 'offline',
   'auth/user-disabled': 'inactiveAccount',
   unavailable: 'offline',
+  'deadline-exceeded': 'serverUnavailable',
   'permission-denied': 'forbidden',
   // The SDK reports an unreachable callable as an internal error.
   'functions/internal': 'serverUnavailable',
