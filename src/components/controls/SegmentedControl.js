@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { createStyles, radii, spacing } from '../../theme';
 import { Text } from '../layout/Text';
-import { Tab } from './Tab';
+import { Tabs } from './Tabs';
 
 const TRACK_PADDING = 3;
 
@@ -9,22 +9,18 @@ export function SegmentedControl({ options, value, onChange }) {
   const styles = useStyles();
   return (
     <View role="tablist" style={styles.track}>
-      {options.map((option) => {
-        const isSelected = option.value === value;
-        return (
-          <Tab
-            key={String(option.value)}
-            option={option}
-            isSelected={isSelected}
-            onSelect={onChange}
-            style={[styles.segment, isSelected && styles.selected]}
-          >
-            <Text variant="label" color={isSelected ? 'onAccent' : 'textSecondary'} align="center">
-              {option.label}
-            </Text>
-          </Tab>
-        );
-      })}
+      <Tabs
+        options={options}
+        value={value}
+        onChange={onChange}
+        style={styles.segment}
+        selectedStyle={styles.selected}
+        renderContent={(label, isSelected) => (
+          <Text variant="label" color={isSelected ? 'onAccent' : 'textSecondary'} align="center">
+            {label}
+          </Text>
+        )}
+      />
     </View>
   );
 }

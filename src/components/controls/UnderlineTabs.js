@@ -2,7 +2,7 @@ import { ScrollView, View } from 'react-native';
 import { createStyles, spacing } from '../../theme';
 import { useFullWidthStyle } from '../layout/gutter';
 import { Text } from '../layout/Text';
-import { Tab } from './Tab';
+import { Tabs } from './Tabs';
 
 export function UnderlineTabs({ options, value, onChange }) {
   const styles = useStyles();
@@ -15,27 +15,24 @@ export function UnderlineTabs({ options, value, onChange }) {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
-        {options.map((option) => {
-          const isSelected = option.value === value;
-          return (
-            <Tab
-              key={String(option.value)}
-              option={option}
-              isSelected={isSelected}
-              onSelect={onChange}
-              style={styles.tab}
-            >
+        <Tabs
+          options={options}
+          value={value}
+          onChange={onChange}
+          style={styles.tab}
+          renderContent={(label, isSelected) => (
+            <>
               <Text
                 variant="bodyStrong"
                 color={isSelected ? 'text' : 'textSecondary'}
                 numberOfLines={1}
               >
-                {option.label}
+                {label}
               </Text>
               {isSelected && <View style={styles.indicator} />}
-            </Tab>
-          );
-        })}
+            </>
+          )}
+        />
       </ScrollView>
     </View>
   );

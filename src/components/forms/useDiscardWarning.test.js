@@ -41,8 +41,6 @@ function renderEditor() {
 
 const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
 
-afterEach(() => jest.useRealTimers());
-
 test('asks before leaving a screen with edits', async () => {
   await renderEditor();
   pressButton('Back');
@@ -52,7 +50,6 @@ test('asks before leaving a screen with edits', async () => {
 test('leaves once the edits are discarded', async () => {
   await renderEditor();
   pressButton('Back');
-  jest.useFakeTimers();
   pressButton('Discard');
   await act(() => jest.runOnlyPendingTimersAsync());
   expect(screen.queryByText('Save')).toBeNull();

@@ -1,24 +1,18 @@
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { createStyles, radii, spacing } from '../../theme';
 import { Button } from '../controls/Button';
 import { IconCircle } from '../indicators/IconCircle';
 import { Column } from '../layout/Column';
 import { Text } from '../layout/Text';
+import { OverlayModal } from './OverlayModal';
 
 export function Dialog({ title, message, confirmLabel, cancelLabel, isDestructive, onAnswer }) {
   const styles = useStyles();
   const { t } = useTranslation();
   return (
-    <Modal
-      supportedOrientations={['portrait', 'landscape']}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={() => onAnswer(false)}
-    >
+    <OverlayModal label={title} onRequestClose={() => onAnswer(false)}>
       <Animated.View entering={FadeIn.duration(120)} style={styles.backdrop}>
         <View
           role="alertdialog"
@@ -55,7 +49,7 @@ export function Dialog({ title, message, confirmLabel, cancelLabel, isDestructiv
           </Column>
         </View>
       </Animated.View>
-    </Modal>
+    </OverlayModal>
   );
 }
 

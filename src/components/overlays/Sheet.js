@@ -1,8 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useContext, useEffect, useId, useRef } from 'react';
-import { Keyboard, Modal, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { OverlayHost } from './OverlayHost';
+import { OverlayModal } from './OverlayModal';
 import { OverlayStateContext, SheetContext } from './overlayContexts';
 import { SheetPanel } from './SheetPanel';
 
@@ -37,18 +38,10 @@ export function Sheet({ isVisible, ...sheetProps }) {
   const isClosing = !isOpen || status === 'closing';
   const displayedProps = isOpen ? sheetProps : lastOpenPropsRef.current;
   return (
-    <Modal
-      supportedOrientations={['portrait', 'landscape']}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={displayedProps.title}
-      onRequestClose={sheetProps.onClose}
-    >
+    <OverlayModal label={displayedProps.title} onRequestClose={sheetProps.onClose}>
       <GestureHandlerRootView style={styles.fill}>
         <View
           aria-hidden={isClosing}
-
           onAccessibilityEscape={sheetProps.onClose}
           style={[styles.fill, isClosing && styles.closing]}
         >
@@ -58,7 +51,7 @@ export function Sheet({ isVisible, ...sheetProps }) {
         </View>
         <OverlayHost sheetId={sheetId} />
       </GestureHandlerRootView>
-    </Modal>
+    </OverlayModal>
   );
 }
 
