@@ -1,7 +1,7 @@
 import { SIDES } from '@rebond/functions/domain/profile';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import {
   Avatar,
   Card,
@@ -22,6 +22,8 @@ import {
 import { LevelPicker } from './LevelPicker';
 
 const SIDE_ICONS = { left: 'arrow-left', right: 'arrow-right', both: 'arrow-left-right' };
+// On a shorter window, the illustration would push the privacy statement out of view.
+const MIN_ILLUSTRATED_WINDOW_HEIGHT = 700;
 
 function IdentityStep({ control }) {
   const { userId } = useAccount();
@@ -68,9 +70,10 @@ function GameStep({ control }) {
 
 function LocationStep() {
   const { t } = useTranslation();
+  const hasIllustration = useWindowDimensions().height >= MIN_ILLUSTRATED_WINDOW_HEIGHT;
   return (
     <>
-      <CourtIllustration palette="day" style={styles.illustration} />
+      {hasIllustration && <CourtIllustration palette="day" style={styles.illustration} />}
       <Card>
         <ListRow
           icon="map-marker-radius"
