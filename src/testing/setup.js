@@ -1,7 +1,7 @@
 import '@shopify/flash-list/jestSetup';
 import { notifyManager } from '@tanstack/react-query';
 import 'react-native-gesture-handler/jestSetup';
-import { setUpTests } from 'react-native-reanimated';
+import './failOnConsole';
 
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
@@ -28,7 +28,6 @@ jest.mock(
 );
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 
-setUpTests();
 // By default query updates wait for a timer, which fires outside `act`.
 notifyManager.setScheduler(queueMicrotask);
 
