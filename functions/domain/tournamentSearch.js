@@ -61,6 +61,14 @@ function parseQuery(queryText) {
     .map((word, index, words) => (index < words.length - 1 ? expandAbbreviation(word) : word));
 }
 
+/** A number may start a category, as "10" does P100. */
+function getPrefixes(word) {
+  if (ABBREVIATIONS.has(word)) {
+    return [word, expandAbbreviation(word)];
+  }
+  return /^\d/.test(word) ? [word, `p${word}`] : [word];
+}
+
 function findTerms(sortedTerms, word) {
   if (CATEGORY_TERMS.has(word)) {
     return [word];
@@ -68,8 +76,7 @@ function findTerms(sortedTerms, word) {
   if (CATEGORY_TERMS.has(`p${word}`)) {
     return [word, `p${word}`];
   }
-  const prefixes = ABBREVIATIONS.has(word) ? [word, expandAbbreviation(word)] : [word];
-  const terms = prefixes.flatMap((prefix) => findTermsByPrefix(sortedTerms, prefix));
+  const terms = getPrefixes(word).flatMap((prefix) => findTermsByPrefix(sortedTerms, prefix));
   const allowsTypo = word.length >= MIN_TYPO_WORD_LENGTH && !/\d/.test(word);
   return terms.length === 0 && allowsTypo ? findTermsWithOneTypo(sortedTerms, word) : terms;
 }

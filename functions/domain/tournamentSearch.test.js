@@ -35,6 +35,7 @@ test.each([
   ['P100 from "p 100"', 'p 100', ['canuts']],
   ['P100 from "p-100"', 'p-100', ['canuts']],
   ['P100 from "100"', '100', ['canuts']],
+  ['P100 while "100" is being typed', 'lyon 10', ['canuts']],
   ['P25 but not P250', 'p25', ['remparts']],
   ['every category that an incomplete one starts', 'p10', ['canuts', 'forez']],
   ['a wrong letter', 'besanson', ['hiver']],
