@@ -1,11 +1,38 @@
 import { MAX_CAPTION_LENGTH } from '@rebond/functions/domain/feed/posts';
 import { useTranslation } from 'react-i18next';
-import { Avatar, ChipGroup, ListRow, SegmentedControl, TextField } from '../../../components';
+import {
+  Avatar,
+  Chip,
+  ChipRow,
+  ListRow,
+  Row,
+  SegmentedControl,
+  TextField,
+} from '../../../components';
 import { useServices } from '../../../services/ServicesProvider';
 import { useFormField } from '../../../utils/useFormField';
 import { useAuthor } from '../hooks/useAuthor';
 import { MatchField } from './MatchField';
 import { MediaField } from './MediaField';
+
+/** A club's kinds are too many for segments, so they scroll on one line. */
+function KindChips({ label, options, value, onChange }) {
+  return (
+    <ChipRow>
+      <Row role="radiogroup" aria-label={label}>
+        {options.map((option) => (
+          <Chip
+            key={option.value}
+            role="radio"
+            label={option.label}
+            isSelected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        ))}
+      </Row>
+    </ChipRow>
+  );
+}
 
 export function ComposerFields({ control, author, kinds }) {
   const { t } = useTranslation();
@@ -16,7 +43,7 @@ export function ComposerFields({ control, author, kinds }) {
   const file = useFormField(control, 'file');
   const matchId = useFormField(control, 'matchId');
   const isClub = author.authorType === 'club';
-  const KindControl = isClub ? ChipGroup : SegmentedControl;
+  const KindControl = isClub ? KindChips : SegmentedControl;
 
   return (
     <>

@@ -8,16 +8,20 @@ import { useCurrentPlayer } from '../../players/hooks/useCurrentPlayer';
 import { usePlayerName } from '../../players/hooks/usePlayerName';
 import { useOpenStoryEditor } from '../hooks/useOpenStoryEditor';
 
-// Below this width, the three buttons leave room for the name alone.
-const MIN_WIDTH_FOR_GREETING = 360;
+// The title is the name alone when the greeting does not fit beside the three buttons.
+const RESERVED_WIDTH = 192;
+const TITLE_CHARACTER_WIDTH = 14;
 
 export function HomeHeader() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const name = usePlayerName()(useCurrentPlayer(), 'first');
   const openStoryEditor = useOpenStoryEditor();
   const [isMenuVisible, setIsMenuVisible] = useState(false);
+
+  const greeting = t('feed.greeting', { name });
+  const greetingWidth = greeting.length * TITLE_CHARACTER_WIDTH * fontScale;
 
   const createActions = [
     {
@@ -32,7 +36,7 @@ export function HomeHeader() {
     <>
       <Header
         isLarge
-        title={width < MIN_WIDTH_FOR_GREETING ? name : t('feed.greeting', { name })}
+        title={greetingWidth <= width - RESERVED_WIDTH ? greeting : name}
         actions={
           <>
             <IconButton

@@ -53,7 +53,7 @@ function AddStoryButton() {
         </View>
       </View>
       <Text variant="caption" numberOfLines={1}>
-        {t('feed.stories.own')}
+        {t('feed.stories.you')}
       </Text>
     </Touchable>
   );
@@ -106,7 +106,7 @@ function StoryGroupButton({ group }) {
         color={isSeen ? 'textSecondary' : 'text'}
         numberOfLines={1}
       >
-        {group.isOwn ? t('feed.stories.own') : shortName}
+        {group.isOwn ? t('feed.stories.you') : shortName}
       </Text>
     </Touchable>
   );

@@ -18,6 +18,8 @@ const READING_MS_PER_CHARACTER = 40;
 const HOLD_DELAY_MS = 250;
 const MAX_LARGE_TEXT_LENGTH = 120;
 
+const isShortCaption = (caption) => caption.length <= MAX_LARGE_TEXT_LENGTH;
+
 /** Plays one story of `authorStories`. Mount it with `key={story.id}`. */
 export function StoryPlayer({ story, authorStories, onNext, onPrevious, onClose }) {
   const { t } = useTranslation();
@@ -76,7 +78,9 @@ export function StoryPlayer({ story, authorStories, onNext, onPrevious, onClose 
     <>
       {Boolean(story.mediaUrl && story.caption) && (
         <View style={styles.caption}>
-          <Text align="center">{story.caption}</Text>
+          <Text variant={isShortCaption(story.caption) ? 'body' : 'caption'} align="center">
+            {story.caption}
+          </Text>
         </View>
       )}
       {Boolean(story.matchId) && <LinkedMatch matchId={story.matchId} />}
@@ -125,7 +129,7 @@ export function StoryPlayer({ story, authorStories, onNext, onPrevious, onClose 
 
 function TextCard({ caption }) {
   const styles = useStyles();
-  const variant = caption.length <= MAX_LARGE_TEXT_LENGTH ? 'title' : 'label';
+  const variant = isShortCaption(caption) ? 'title' : 'label';
   return (
     <View style={styles.textCard}>
       <Text variant={variant} color="mediaBackground" align="center" adjustsFontSizeToFit>
@@ -148,6 +152,8 @@ const useStyles = createStyles((colors) => ({
   },
   textCard: {
     flexShrink: 1,
+    marginTop: spacing.lg,
+    marginBottom: 'auto',
     padding: spacing.lg,
     borderRadius: radii.lg,
     backgroundColor: colors.onMedia,

@@ -9,6 +9,7 @@ export const feedKeys = {
     kinds,
   ],
   ownReaction: (postId) => ['feed', 'ownReaction', postId],
+  mediaPreparation: ['feed', 'mediaPreparation'],
   reactionChange: ['feed', 'reactionChange'],
   uploadRemoval: (url) => ['feed', 'uploadRemoval', url],
   cameraPermission: ['feed', 'cameraPermission'],

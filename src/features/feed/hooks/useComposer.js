@@ -5,12 +5,14 @@ import {
   postContentSchema,
 } from '@rebond/functions/domain/feed/posts';
 import { idSchema } from '@rebond/functions/domain/schemas';
+import { useIsMutating } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useAccount } from '../../../api/AccountProvider';
 import { createDocumentId } from '../../../api/firestore';
 import { useToast } from '../../../components';
 import { useServices } from '../../../services/ServicesProvider';
+import { feedKeys } from './feedKeys';
 import { useDrafts } from './useDrafts';
 
 const getValidId = (id) => (id && idSchema.isValidSync(id) ? id : null);
@@ -23,6 +25,7 @@ export function useComposer(params) {
   const { drafts, addDraft } = useDrafts();
   const [draftId] = useState(() => createDocumentId(firebase));
   const [isSubmitted, setIsSubmitted] = useState(false);
+  const isPreparingFile = useIsMutating({ mutationKey: feedKeys.mediaPreparation }) > 0;
 
   const clubId = getValidId(params.clubId);
   const author = { authorType: clubId ? 'club' : 'user', authorId: clubId ?? userId };
@@ -62,7 +65,7 @@ export function useComposer(params) {
     kinds,
     kind: values.kind,
     hasUnsavedContent: !isSubmitted && Boolean(values.caption || values.file),
-    canSubmit: hasRequiredContent(values),
+    canSubmit: hasRequiredContent(values) && !isPreparingFile,
     submit,
     isSubmitted,
     draft: drafts.find(({ id }) => id === draftId),

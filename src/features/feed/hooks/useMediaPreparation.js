@@ -2,6 +2,7 @@ import { assertDurationAllowed, assertSizeAllowed } from '@rebond/functions/doma
 import { useMutation } from '@tanstack/react-query';
 import { useToast } from '../../../components';
 import { useServices } from '../../../services/ServicesProvider';
+import { feedKeys } from './feedKeys';
 
 /**
  * `prepareFile(file)` and `pickFile(mediaType)` resolve a compressed file that is within the limits,
@@ -12,6 +13,7 @@ export function useMediaPreparation() {
   const { showError } = useToast();
 
   const { mutateAsync, isPending } = useMutation({
+    mutationKey: feedKeys.mediaPreparation,
     mutationFn: async (getSourceFile) => {
       const sourceFile = await getSourceFile();
       if (!sourceFile) {

@@ -32,7 +32,11 @@ export function PostComposerScreen() {
         }
       >
         {draft && <DraftCard draft={draft} />}
-        <EmptyState icon="cloud-upload-outline" message={t('feed.composer.savedMessage')} />
+        <EmptyState
+          icon="cloud-upload-outline"
+          title={t('feed.composer.savedTitle')}
+          message={t('feed.composer.savedMessage')}
+        />
       </Screen>
     );
   }

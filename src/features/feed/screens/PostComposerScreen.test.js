@@ -79,6 +79,15 @@ test('the size limit applies after compression', async () => {
   expect(await screen.findByRole('button', { name: 'Remove the photo' })).toBeOnTheScreen();
 });
 
+test('a post cannot be published without the video that is being compressed', async () => {
+  const { services } = await renderComposer({ mediaStore: createMediaStore() });
+  services.mediaFiles.pick.mockResolvedValue(VIDEO);
+  services.mediaFiles.compress.mockReturnValue(new Promise(() => {}));
+  fireEvent.changeText(screen.getByLabelText('Caption'), 'Vamos');
+  await press('Gallery');
+  expect(screen.getByRole('button', { name: 'Publish' })).toBeDisabled();
+});
+
 test('shows the progress of an upload', async () => {
   const upload = (_file, onProgress) => new Promise(() => onProgress(0.4));
   await publishPhoto({ upload });
