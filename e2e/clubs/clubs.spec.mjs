@@ -3,16 +3,13 @@ import { createId, readDocument } from '../../functions/testing/emulator.js';
 import { createPlayer } from '../../functions/testing/players.js';
 import { createPost } from '../../functions/testing/posts.js';
 import { expect, test } from '../support/fixtures.mjs';
+import { fillClubForm } from './fillClubForm.mjs';
 import { runAdminCommand } from './runAdminCommand.mjs';
 
 test('a player creates a club, and an operator verifies it', async ({ openApp }) => {
   const app = await openApp(await createPlayer(), { path: '/clubs' });
   await app.press('Create a club');
-  await app.fill('Club name', 'Padel des Remparts');
-  await app.fill('Address', '2 rue du Port, Vannes');
-  await app.press(/^Position on the map/);
-  await app.page.getByTestId('map').last().click();
-  await app.press(app.t('tournamentMap.position.confirm'));
+  await fillClubForm(app);
   await app.press('Create the club');
   await expect(app.getButton('Manage the club')).toBeVisible();
   await app.expectText('Unverified');
@@ -42,7 +39,7 @@ test('a manager edits the club and its logo, then hands it over', async ({ openA
   await app.fill('Player’s name', successor.displayName);
   await app.press(new RegExp(`^${successor.displayName}`));
   await app.press('Add');
-  await app.press('Leave the managers');
+  await app.press('Leave this role');
   await app.press('Leave');
   await expect(app.getButton('Follow')).toBeVisible();
   expect((await readDocument(`clubs/${club.id}`)).managerIds).toEqual([successor.id]);

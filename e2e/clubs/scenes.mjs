@@ -19,6 +19,17 @@ async function openClubTab(openApp, tabName, accountName = 'camille') {
   return app;
 }
 
+async function openOrganizerRequest(openApp, status) {
+  const player = await createPlayer();
+  await writeDocument(`organizerRequests/${player.id}`, {
+    organization: 'Comité de padel du Golfe',
+    message: 'Un P100 mixte par mois à Vannes, d’avril à octobre.',
+    status,
+    createdAt: Date.now(),
+  });
+  return openScreen(openApp, player, '/organizer', `clubs.organizer.${status}Title`);
+}
+
 export const scenes = {
   async list(openApp) {
     const app = await openApp(getDemoAccount('camille'), { path: '/clubs' });
@@ -44,7 +55,7 @@ export const scenes = {
   async archived(openApp) {
     const club = await createClub({ isArchived: true, managerIds: [] });
     const path = `/clubs/${club.id}`;
-    return openScreen(openApp, await createPlayer(), path, 'clubs.empty.announcements.title');
+    return openScreen(openApp, await createPlayer(), path, 'clubs.empty.archived');
   },
   create: (openApp) =>
     openScreen(openApp, getDemoAccount('camille'), '/club-editor', 'clubs.editor.name'),
@@ -66,16 +77,15 @@ export const scenes = {
     await app.expectText(managers[1].displayName);
     return app;
   },
+  async 'add-manager'(openApp) {
+    const app = await openApp(getDemoAccount('manager'), { path: `${CLUB_PATH}/managers` });
+    await app.press(app.t('clubs.managers.add'));
+    await app.fill(app.t('clubs.managers.searchPlaceholder'), 'camille');
+    await app.expectText(getDemoAccount('camille').displayName);
+    return app;
+  },
   'organizer-request': (openApp) =>
     openScreen(openApp, getDemoAccount('camille'), '/organizer', 'clubs.organizer.heading'),
-  async 'organizer-pending'(openApp) {
-    const player = await createPlayer();
-    await writeDocument(`organizerRequests/${player.id}`, {
-      organization: 'Comité de padel du Golfe',
-      message: 'Un P100 mixte par mois à Vannes, d’avril à octobre.',
-      status: 'pending',
-      createdAt: Date.now(),
-    });
-    return openScreen(openApp, player, '/organizer', 'clubs.organizer.pendingTitle');
-  },
+  'organizer-pending': (openApp) => openOrganizerRequest(openApp, 'pending'),
+  'organizer-declined': (openApp) => openOrganizerRequest(openApp, 'declined'),
 };

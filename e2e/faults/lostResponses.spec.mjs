@@ -1,6 +1,7 @@
 import { createId, readDocument, sharedContext } from '../../functions/testing/emulator.js';
 import { createPlayer } from '../../functions/testing/players.js';
 import { chooseRegion } from '../auth/onboarding.mjs';
+import { fillClubForm } from '../clubs/fillClubForm.mjs';
 import { createMatchWithPlayers, pressKeys } from '../matches/steps.mjs';
 import { expect, test } from '../support/fixtures.mjs';
 import { pressAndLoseResponse, restartOnline } from './loseResponses.mjs';
@@ -74,15 +75,29 @@ test('saving a club again creates one club', async ({ openApp }) => {
   const player = await createPlayer();
   const app = await openApp(player, { path: '/clubs' });
   await app.press('Create a club');
-  await app.fill('Club name', 'Padel des Remparts');
-  await app.fill('Address', '2 rue du Port, Vannes');
-  await app.press(/^Position on the map/);
-  await app.page.getByTestId('map').last().click();
-  await app.press(app.t('tournamentMap.position.confirm'));
+  await fillClubForm(app);
   await pressAndLoseResponse(app, 'Create the club');
   await app.updateControls({ isOffline: false });
   await app.press('Create the club');
 
   await expect(app.getButton('Manage the club')).toBeVisible();
   expect(await countDocuments('clubs', 'managerIds', 'array-contains', player.id)).toBe(1);
+});
+
+test('a report sent again after a restart is stored once', async ({ openApp }) => {
+  const target = await createPlayer();
+  const app = await openApp(await createPlayer(), { path: `/players/${target.id}` });
+  async function fillReport() {
+    await app.press('More options');
+    await app.press('Report this player');
+    await app.press('Spam or scam', 'radio');
+  }
+  await fillReport();
+  await pressAndLoseResponse(app, 'Send report');
+  await restartOnline(app);
+  await fillReport();
+  await app.press('Send report');
+
+  await app.expectText('Report sent. Thank you.');
+  expect(await countDocuments('reports', 'targetId', '==', target.id)).toBe(1);
 });

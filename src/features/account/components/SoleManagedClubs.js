@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Column, SectionLabel, Text } from '../../../components';
+import { spacing } from '../../../theme';
 import { AddManagerSheet } from '../../clubs/components/AddManagerSheet';
 import { ClubRow } from '../../clubs/components/ClubRow';
 import { useManagedClubs } from '../../clubs/hooks/useManagedClubs';
@@ -9,7 +10,7 @@ function ClubTransfer({ club }) {
   const { t } = useTranslation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   return (
-    <Column gap={0}>
+    <Column gap={spacing.xs}>
       <ClubRow club={club} subtitle={t('account.delete.willBeArchived')} />
       <Button
         label={t('account.delete.transfer')}

@@ -1,5 +1,5 @@
-import { buildClub } from '../../../../functions/testing/buildClub';
 import { screen, waitFor, userEvent } from '@testing-library/react-native';
+import { buildClub } from '../../../../functions/testing/buildClub';
 import { renderWithProviders } from '../../../testing/renderWithProviders';
 import { MANAGED_CLUBS_KEY } from '../../clubs/hooks/useManagedClubs';
 import { deleteAccount, exportData } from '../api/account';

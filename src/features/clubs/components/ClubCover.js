@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Column, Row, Text } from '../../../components';
 import { createStyles, radii, spacing, useTheme } from '../../../theme';
 import { ClubLogo } from './ClubLogo';
@@ -7,16 +7,20 @@ import { ClubStatusBadge } from './ClubStatusBadge';
 import { CoverImage } from './CoverImage';
 
 const LONG_NAME_LENGTH = 24;
+// Below this height, a full cover would push the content of the tabs off the screen.
+const SHORT_SCREEN_HEIGHT = 700;
 
 export function ClubCover({ club }) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const isScreenShort = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
+  const hasLongName = club.name.length > LONG_NAME_LENGTH;
   return (
-    <View style={styles.cover}>
+    <View style={[styles.cover, isScreenShort && styles.shortCover]}>
       <CoverImage club={club} />
       <LinearGradient
         colors={[colors.transparent, colors.mediaOverlay, colors.mediaBackground]}
-        locations={[0.15, 0.55, 1]}
+        locations={[0.1, 0.45, 0.9]}
         style={StyleSheet.absoluteFill}
       />
       <Row justify="flex-end">
@@ -27,7 +31,7 @@ export function ClubCover({ club }) {
         <Column gap={2} style={styles.names}>
           <Text
             role="heading"
-            variant={club.name.length > LONG_NAME_LENGTH ? 'subheading' : 'title'}
+            variant={hasLongName || isScreenShort ? 'subheading' : 'title'}
             color="onMedia"
           >
             {club.name}
@@ -52,5 +56,6 @@ const useStyles = createStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.mediaBackground,
   },
+  shortCover: { gap: spacing.md },
   names: { flex: 1 },
 }));

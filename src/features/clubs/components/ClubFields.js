@@ -51,6 +51,7 @@ export function ClubFields({ control }) {
         control={control}
         name="name"
         label={t('clubs.editor.name')}
+        placeholder={t('clubs.editor.namePlaceholder')}
         maxLength={MAX_CLUB_NAME_LENGTH}
         autoCapitalize="words"
       />

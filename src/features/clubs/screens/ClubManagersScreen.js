@@ -1,15 +1,24 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
+import { MAX_MANAGER_COUNT } from '@rebond/functions/domain/clubs/club';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Header, Notice, Screen, Text, useDialog } from '../../../components';
+import { Button, Card, Header, Notice, Screen, SectionLabel, useDialog } from '../../../components';
 import { PlayerRow } from '../../players/components/PlayerRow';
 import { useCurrentPlayer } from '../../players/hooks/useCurrentPlayer';
 import { usePlayerName } from '../../players/hooks/usePlayerName';
 import { usePlayer } from '../../players/hooks/usePlayers';
 import { RowGroup } from '../../profile/components/RowGroup';
+import { FactList } from '../../safety/components/FactList';
 import { AddManagerSheet } from '../components/AddManagerSheet';
 import { ClubGate } from '../components/ClubGate';
 import { useClubCommand } from '../hooks/useClubMutation';
+
+const RIGHT_ICONS = {
+  edit: 'pencil',
+  publish: 'bullhorn',
+  tournaments: 'trophy',
+  managers: 'shield-account',
+};
 
 function ManagerRow({ club, userId }) {
   const { t } = useTranslation();
@@ -70,13 +79,20 @@ function ManagerList({ club }) {
         />
       }
     >
-      <Text color="textSecondary">{t('clubs.managers.explanation')}</Text>
+      <SectionLabel
+        title={t('clubs.managers.team')}
+        trailing={`${club.managerIds.length} / ${MAX_MANAGER_COUNT}`}
+      />
       <RowGroup>
         {club.managerIds.map((userId) => (
           <ManagerRow key={userId} club={club} userId={userId} />
         ))}
       </RowGroup>
       {club.managerIds.length === 1 && <Notice message={t('errors.lastManager')} />}
+      <SectionLabel title={t('clubs.managers.rightsTitle')} />
+      <Card>
+        <FactList textKey="clubs.managers.rights" icons={RIGHT_ICONS} iconColor="accentText" />
+      </Card>
       <AddManagerSheet
         club={club}
         isVisible={isSheetVisible}

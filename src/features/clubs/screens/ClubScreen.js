@@ -13,12 +13,15 @@ import { PhotoGrid } from '../components/PhotoGrid';
 
 function NoPosts({ club, isManager, tab }) {
   const { t } = useTranslation();
+  if (club.isArchived) {
+    return <EmptyState icon={tab.icon} tone="neutral" title={t('clubs.empty.archived')} />;
+  }
   const audience = isManager ? 'manager' : 'visitor';
   return (
     <EmptyState
       icon={tab.icon}
       title={t(`clubs.empty.${tab.name}.title`)}
-      message={!club.isArchived && t(`clubs.empty.${tab.name}.${audience}`)}
+      message={t(`clubs.empty.${tab.name}.${audience}`)}
     />
   );
 }

@@ -1,19 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import {
-  Badge,
   Button,
   Card,
   Column,
   EmptyState,
   Header,
   QueryState,
-  Row,
   Screen,
+  SectionLabel,
   Text,
   useDialog,
 } from '../../../components';
 import { useFormat } from '../../../i18n/useFormat';
+import { spacing } from '../../../theme';
+import { Introduction } from '../../account/components/Introduction';
 import { useCurrentPlayer } from '../../players/hooks/useCurrentPlayer';
 import { OrganizerRequestForm } from '../components/OrganizerRequestForm';
 import { useClubCommand } from '../hooks/useClubMutation';
@@ -30,7 +31,7 @@ function PendingRequest({ request }) {
   async function confirmWithdrawal() {
     const isConfirmed = await confirm({
       title: t('clubs.organizer.withdrawTitle'),
-      confirmLabel: t('clubs.remove'),
+      confirmLabel: t('clubs.organizer.withdrawConfirm'),
       isDestructive: true,
     });
     if (isConfirmed) {
@@ -40,17 +41,18 @@ function PendingRequest({ request }) {
 
   return (
     <>
-      <EmptyState
+      <Introduction
         icon="timer-sand"
         title={t('clubs.organizer.pendingTitle')}
         message={t('clubs.organizer.pendingMessage')}
       />
+      <SectionLabel
+        title={t('clubs.organizer.requestTitle')}
+        trailing={formatDate(request.createdAt, 'dateYear')}
+      />
       <Card>
-        <Column>
-          <Row justify="space-between" wrap>
-            <Text variant="bodyStrong">{request.organization}</Text>
-            <Badge icon="send" label={formatDate(request.createdAt, 'dateYear')} />
-          </Row>
+        <Column gap={spacing.xs}>
+          <Text variant="bodyStrong">{request.organization}</Text>
           <Text variant="bodySmall" color="textSecondary">
             {request.message}
           </Text>

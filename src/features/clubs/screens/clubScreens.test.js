@@ -1,9 +1,13 @@
-import { buildClub } from '../../../../functions/testing/buildClub';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { screen, waitFor, userEvent } from '@testing-library/react-native';
+import { buildClub } from '../../../../functions/testing/buildClub';
+import { buildTournament } from '../../../../functions/testing/buildTournament';
 import { buildPlayer, renderWithProviders } from '../../../testing/renderWithProviders';
 import { feedKeys } from '../../feed/hooks/feedKeys';
+import { PostComposerScreen } from '../../feed/screens/PostComposerScreen';
 import { buildPost } from '../../feed/testing/feedData';
 import { playerKeys } from '../../players/hooks/playerKeys';
+import { tournamentKeys } from '../../tournaments/hooks/tournamentKeys';
 import { callClubCommand, updateClub } from '../api/clubs';
 import { clubKeys } from '../hooks/clubKeys';
 import { MANAGED_CLUBS_KEY } from '../hooks/useManagedClubs';
@@ -15,7 +19,12 @@ import { ClubsScreen } from './ClubsScreen';
 import { OrganizerRequestScreen } from './OrganizerRequestScreen';
 
 jest.mock('../api/clubs');
+jest.mock('../../../api/firestore', () => ({
+  ...jest.requireActual('../../../api/firestore'),
+  createDocumentId: () => 'new',
+}));
 
+const Stack = createNativeStackNavigator();
 const CLUB = { id: 'port', ...buildClub() };
 const MANAGED_CLUB = { ...CLUB, managerIds: ['camille'] };
 
@@ -67,6 +76,35 @@ describe('ClubScreen', () => {
     });
     await userEvent.press(screen.getByRole('tab', { name: 'Photos' }));
     expect(await screen.findByRole('button', { name: 'Final' })).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['Open du Port', [buildTournament({ name: 'Open du Port', clubId: CLUB.id })]],
+    ['No upcoming tournaments', []],
+  ])('shows "%s" in the tournaments tab', async (expectedText, tournaments) => {
+    await renderForClub(<ClubScreen />, CLUB, {
+      cachedData: [[tournamentKeys.club(CLUB.id), buildPages(tournaments)]],
+    });
+    await userEvent.press(screen.getByRole('tab', { name: 'Tournaments' }));
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test('a manager publishes as the club, with the kind of the open tab', async () => {
+    const { accountStorage } = await renderForClub(
+      <Stack.Navigator>
+        <Stack.Screen name="Club" component={ClubScreen} initialParams={{ clubId: CLUB.id }} />
+        <Stack.Screen name="PostComposer" component={PostComposerScreen} />
+      </Stack.Navigator>,
+      MANAGED_CLUB,
+    );
+    await userEvent.press(screen.getByRole('tab', { name: 'News' }));
+    await userEvent.press(getButton('Publish'));
+    await userEvent.paste(await screen.findByLabelText('Caption'), 'Two new courts');
+    await userEvent.press(getButton('Publish'));
+    await screen.findByText('Waiting for a connection');
+    expect(await accountStorage.read('postDrafts')).toMatchObject([
+      { authorType: 'club', authorId: CLUB.id, kind: 'news', caption: 'Two new courts' },
+    ]);
   });
 
   test('opens directions to the pin', async () => {
@@ -140,7 +178,7 @@ describe('ClubEditorScreen', () => {
 describe('ClubManagersScreen', () => {
   test('does not let the last manager leave', async () => {
     await renderForClub(<ClubManagersScreen />, MANAGED_CLUB);
-    expect(screen.queryByRole('button', { name: 'Leave the managers' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Leave this role' })).toBeNull();
   });
 
   test('removes another manager after a confirmation', async () => {
@@ -174,5 +212,17 @@ describe('OrganizerRequestScreen', () => {
       cachedData: [[clubKeys.organizerRequest, storedRequest]],
     });
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test('keeps the typed request when the connection is lost', async () => {
+    callClubCommand.mockRejectedValueOnce({ reason: 'offline' });
+    await renderWithProviders(<OrganizerRequestScreen />, {
+      cachedData: [[clubKeys.organizerRequest, null]],
+    });
+    await userEvent.paste(screen.getByLabelText('Who do you organize for?'), request.organization);
+    await userEvent.paste(screen.getByLabelText('Your tournaments'), request.message);
+    await userEvent.press(getButton('Send my request'));
+    await screen.findByText('No connection');
+    expect(screen.getByDisplayValue(request.message)).toBeOnTheScreen();
   });
 });

@@ -65,6 +65,15 @@ test('blocks the player after explaining what that does', async () => {
   expect(setBlock).toHaveBeenCalledWith(expect.anything(), { userId: 'leo', isBlocked: true });
 });
 
+test('stays open when the connection is lost during a block', async () => {
+  setBlock.mockRejectedValueOnce({ reason: 'offline' });
+  const onClose = await renderMenu();
+  await press('Block this player');
+  await press('Block');
+  await screen.findByText('No connection');
+  expect(onClose).not.toHaveBeenCalled();
+});
+
 test('does not offer to block oneself', async () => {
   await renderMenu('camille');
   expect(screen.queryByText('Block this player')).toBeNull();
