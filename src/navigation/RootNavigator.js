@@ -1,5 +1,6 @@
 import { isActivePlayer } from '@rebond/functions/domain/profile';
 import { useIsRestoring, useQueryClient } from '@tanstack/react-query';
+import { useMemo } from 'react';
 import { AccountProvider } from '../api/AccountProvider';
 import { ErrorBoundary } from '../components';
 import { features } from '../features';
@@ -12,6 +13,7 @@ import { CurrentPlayerContext, useOwnUserQuery } from '../features/players/hooks
 import { linking, publicRoutes, stackRoutes } from './routes';
 import { StackNavigator } from './StackNavigator';
 import { TabNavigator } from './TabNavigator';
+import { useLinkSource } from './useLinkSource';
 
 const SIGN_IN_ROUTES = [{ name: 'SignIn', component: SignInScreen }, ...publicRoutes];
 const ONBOARDING_ROUTES = [{ name: 'Onboarding', component: OnboardingScreen }];
@@ -19,7 +21,7 @@ const ACCOUNT_STATUS_ROUTES = [{ name: 'AccountStatus', component: AccountStatus
 const PLAYER_ROUTES = [{ name: 'Tabs', component: TabNavigator }, ...stackRoutes];
 const OVERLAYS = features.map((feature) => feature.Overlay).filter(Boolean);
 
-function AccountNavigator({ isSessionLoaded }) {
+function AccountNavigator({ isSessionLoaded, linkingOptions }) {
   const isRestoringCache = useIsRestoring();
   const { data: user } = useOwnUserQuery();
 
@@ -33,10 +35,10 @@ function AccountNavigator({ isSessionLoaded }) {
   if (!isActivePlayer(user)) {
     return <StackNavigator key="accountStatus" routes={ACCOUNT_STATUS_ROUTES} />;
   }
-  // Only this stack handles links, so a link that launched the app opens after sign-in.
+  // Only this stack handles links, so a link received earlier opens after sign-in.
   return (
     <CurrentPlayerContext value={user}>
-      <StackNavigator routes={PLAYER_ROUTES} linking={linking}>
+      <StackNavigator routes={PLAYER_ROUTES} linking={linkingOptions}>
         {OVERLAYS.map((Overlay, index) => (
           <Overlay key={index} />
         ))}
@@ -54,6 +56,8 @@ function AccountErrorBoundary({ children }) {
 export function RootNavigator() {
   const { isLoaded, userId } = useSignedInUserId();
   useRevokedSessionCleanup({ isLoaded, userId });
+  const linkSource = useLinkSource();
+  const linkingOptions = useMemo(() => ({ ...linking, ...linkSource }), [linkSource]);
 
   if (!userId) {
     return isLoaded && <StackNavigator routes={SIGN_IN_ROUTES} />;
@@ -61,7 +65,7 @@ export function RootNavigator() {
   return (
     <AccountProvider key={userId} userId={userId}>
       <AccountErrorBoundary>
-        <AccountNavigator isSessionLoaded={isLoaded} />
+        <AccountNavigator isSessionLoaded={isLoaded} linkingOptions={linkingOptions} />
       </AccountErrorBoundary>
     </AccountProvider>
   );
