@@ -10,15 +10,14 @@ import { PreferencesProvider, usePreferences } from './preferences/PreferencesPr
 import { ServicesProvider } from './services/ServicesProvider';
 import { fontAssets, ThemeProvider } from './theme';
 
-function ThemedApp() {
+function ThemedApp({ areFontsSettled }) {
   const { appearance } = usePreferences();
-  const [areFontsLoaded, fontError] = useFonts(fontAssets);
   useQueryManagers();
 
   return (
     <ThemeProvider appearance={appearance}>
       <ErrorBoundary>
-        <OverlayProvider>{(areFontsLoaded || fontError) && <RootNavigator />}</OverlayProvider>
+        <OverlayProvider>{areFontsSettled && <RootNavigator />}</OverlayProvider>
       </ErrorBoundary>
     </ThemeProvider>
   );
@@ -26,13 +25,16 @@ function ThemedApp() {
 
 /** @param {{ services: import('./services/interfaces').Services }} props */
 export function App({ services }) {
+  // The fonts load while the preferences are read.
+  const [areFontsLoaded, fontError] = useFonts(fontAssets);
+
   return (
     <ServicesProvider services={services}>
       <GestureHandlerRootView style={styles.root}>
         <SafeAreaProvider>
           <KeyboardProvider>
             <PreferencesProvider>
-              <ThemedApp />
+              <ThemedApp areFontsSettled={areFontsLoaded || Boolean(fontError)} />
             </PreferencesProvider>
           </KeyboardProvider>
         </SafeAreaProvider>
