@@ -1,5 +1,5 @@
 import { EMPTY_PAIR_STATISTICS } from '@rebond/functions/domain/history/aggregates';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 import { buildResults, LOSS, WIN } from '../../testing/buildResults';
 import { renderWithProviders } from '../../testing/renderWithProviders';
 import { MatchHistory } from './components/MatchHistory';
@@ -55,7 +55,7 @@ describe('MatchHistory', () => {
       nextCursor: [MAY],
     });
     await render(<MatchHistory />, [firstPageEntry, mayEntry, wonEntry]);
-    fireEvent.press(screen.getByRole('button', { name: 'Won' }));
+    await fireEventAsync.press(screen.getByRole('button', { name: 'Won' }));
     expect(screen.getAllByText(/ W · /)).toHaveLength(1);
     expect(screen.getByText('1 W · 0 L · +15 pts')).toBeOnTheScreen();
   });
@@ -65,8 +65,8 @@ describe('MatchHistory', () => {
       createRecordsEntry({}, records),
       createRecordsEntry({ isWin: false }, []),
     ]);
-    fireEvent.press(screen.getByRole('button', { name: 'Lost' }));
-    fireEvent.press(screen.getByRole('button', { name: 'Clear filters' }));
+    await fireEventAsync.press(screen.getByRole('button', { name: 'Lost' }));
+    await fireEventAsync.press(screen.getByRole('button', { name: 'Clear filters' }));
     expect(screen.getByText('June 2025')).toBeOnTheScreen();
   });
 

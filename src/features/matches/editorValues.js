@@ -29,11 +29,11 @@ function getNextWeeklyTime(previousTime, currentTime) {
 }
 
 /** A rematch takes its venue, format, weekday and clock time from `previousMatch`. */
-export function getNewMatchValues({ slots, previousMatch, currentTime }) {
+export function getNewMatchValues({ slots, previousMatch, isPlayed, currentTime }) {
   const { venueText = '', clubId = null, goldenPoint = false } = previousMatch ?? {};
   const scheduledAt = previousMatch
     ? getNextWeeklyTime(previousMatch.scheduledAt, currentTime)
-    : getSuggestedTime(currentTime, { isPlayed: false });
+    : getSuggestedTime(currentTime, { isPlayed });
   return { scheduledAt, venueText, clubId, goldenPoint, openSlotIndexes: [], slots };
 }
 

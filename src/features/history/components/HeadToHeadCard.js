@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { AvatarPair, Card, Column, IconCircle, Row, Text } from '../../../components';
+import { AvatarPair, Card, Column, Row, Text } from '../../../components';
 import { useFormat } from '../../../i18n/useFormat';
 import { spacing } from '../../../theme';
 import { getAvatarProps, PlayerAvatar } from '../../players/components/PlayerAvatar';
@@ -10,17 +10,8 @@ import { useRecordText } from '../hooks/useRecordText';
 import { SplitBar } from './SplitBar';
 
 const AVATAR_SIZE = 56;
-
-function Side({ name, children }) {
-  return (
-    <Column align="center" gap={6} style={styles.side}>
-      {children}
-      <Text variant="label" numberOfLines={1}>
-        {name}
-      </Text>
-    </Column>
-  );
-}
+const PAIR_AVATAR_SIZE = 36;
+const UNNAMED_PAIR = [{ isPlaceholder: true }, { isPlaceholder: true }];
 
 /** The signed-in player's `record` against `player`, or with them when `relation` is 'together'. */
 export function HeadToHeadCard({ player, relation, record }) {
@@ -34,31 +25,40 @@ export function HeadToHeadCard({ player, relation, record }) {
 
   return (
     <Card accessible role="group" aria-label={`${recordText}, ${pointsText}`} style={styles.card}>
-      <Row>
-        {isTogether ? (
-          <Side name={t('history.headToHead.yourPair')}>
-            <Row style={styles.pair}>
-              <AvatarPair avatars={[currentPlayer, player].map(getAvatarProps)} size={40} />
-            </Row>
-          </Side>
-        ) : (
-          <Side name={t('common.you')}>
+      <Column gap={6}>
+        <Row>
+          {isTogether ? (
+            <AvatarPair
+              avatars={[currentPlayer, player].map(getAvatarProps)}
+              size={PAIR_AVATAR_SIZE}
+            />
+          ) : (
             <PlayerAvatar player={currentPlayer} size={AVATAR_SIZE} />
-          </Side>
-        )}
-        <Text variant="display" align="center">
-          {record.winCount} – {record.lossCount}
-        </Text>
-        {isTogether ? (
-          <Side name={t('history.headToHead.otherPairs')}>
-            <IconCircle icon="account-multiple" tone="neutral" size={AVATAR_SIZE} />
-          </Side>
-        ) : (
-          <Side name={name}>
+          )}
+          <Text
+            variant="display"
+            align="center"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            style={styles.fill}
+          >
+            {record.winCount}–{record.lossCount}
+          </Text>
+          {isTogether ? (
+            <AvatarPair avatars={UNNAMED_PAIR} size={PAIR_AVATAR_SIZE} />
+          ) : (
             <PlayerAvatar player={player} size={AVATAR_SIZE} />
-          </Side>
-        )}
-      </Row>
+          )}
+        </Row>
+        <Row>
+          <Text variant="label" numberOfLines={1} style={styles.fill}>
+            {t(isTogether ? 'history.headToHead.yourPair' : 'common.you')}
+          </Text>
+          <Text variant="label" align="right" numberOfLines={1} style={styles.fill}>
+            {isTogether ? t('history.headToHead.otherPairs') : name}
+          </Text>
+        </Row>
+      </Column>
       <SplitBar firstValue={record.winCount} secondValue={record.lossCount} />
       <Text variant="bodySmall" color="textSecondary" align="center">
         {t('history.matches', { count: record.matchCount })} · {pointsText}
@@ -67,8 +67,4 @@ export function HeadToHeadCard({ player, relation, record }) {
   );
 }
 
-const styles = StyleSheet.create({
-  card: { gap: spacing.md },
-  side: { flex: 1, minWidth: 74 },
-  pair: { height: AVATAR_SIZE },
-});
+const styles = StyleSheet.create({ card: { gap: spacing.md }, fill: { flex: 1 } });

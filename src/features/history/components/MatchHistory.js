@@ -51,7 +51,7 @@ export function MatchHistory() {
         title={t('history.empty.title')}
         message={t('history.empty.message')}
         actionLabel={t('history.empty.action')}
-        onAction={() => navigation.push('MatchEditor')}
+        onAction={() => navigation.push('MatchEditor', { isPlayed: true })}
       />
     );
   }

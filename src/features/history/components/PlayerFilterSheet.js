@@ -28,6 +28,7 @@ function PlayerOptions({ query, options, onSelect }) {
                 key={player.id}
                 player={player}
                 subtitle={subtitle}
+                hasChevron={false}
                 onPress={() => onSelect(player.id)}
               />
             ))}

@@ -18,6 +18,7 @@ function VenueList({ onSelect }) {
               icon="map-marker"
               title={venue.venueText}
               subtitle={getRecordText(venue)}
+              hasChevron={false}
               onPress={() => onSelect(venue)}
             />
           ))}

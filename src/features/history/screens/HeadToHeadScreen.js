@@ -1,5 +1,4 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
@@ -22,12 +21,11 @@ import { useVisiblePlayers } from '../hooks/useVisiblePlayers';
 
 const RELATIONS = ['against', 'together'];
 
-function SharedMatches({ player, initialRelation }) {
+function SharedMatches({ player, relation, onChangeRelation }) {
   const { t } = useTranslation();
   const currentPlayer = useCurrentPlayer();
   const getPlayerName = usePlayerName();
   const refreshResults = useRefreshResults();
-  const [relation, setRelation] = useState(initialRelation);
   const { data: pair } = usePairQuery(player.id);
   const { query, items } = useMatchRecords(currentPlayer.id, {
     [RELATION_PARAMETERS[relation]]: player.id,
@@ -45,7 +43,7 @@ function SharedMatches({ player, initialRelation }) {
           <SegmentedControl
             options={RELATIONS.map((value) => ({ value, label: t(`history.relations.${value}`) }))}
             value={relation}
-            onChange={setRelation}
+            onChange={onChangeRelation}
           />
           {pair?.[relation].matchCount > 0 && (
             <HeadToHeadCard player={player} relation={relation} record={pair[relation]} />
@@ -68,7 +66,8 @@ function SharedMatches({ player, initialRelation }) {
 export function HeadToHeadScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { userId, relation } = useRoute().params ?? {};
+  const { userId, relation: requestedRelation } = useRoute().params ?? {};
+  const relation = RELATIONS.includes(requestedRelation) ? requestedRelation : RELATIONS[0];
   const getPlayerName = usePlayerName();
   const isOwnId = useCurrentPlayer().id === userId;
   const [player] = useVisiblePlayers([isOwnId ? null : userId]);
@@ -82,7 +81,12 @@ export function HeadToHeadScreen() {
         player && (
           <Button
             label={t('history.headToHead.invite')}
-            onPress={() => navigation.push('MatchEditor', { inviteeId: userId })}
+            onPress={() =>
+              navigation.push('MatchEditor', {
+                inviteeId: userId,
+                isOpponent: relation === 'against',
+              })
+            }
           />
         )
       }
@@ -90,7 +94,8 @@ export function HeadToHeadScreen() {
       {player ? (
         <SharedMatches
           player={player}
-          initialRelation={RELATIONS.includes(relation) ? relation : RELATIONS[0]}
+          relation={relation}
+          onChangeRelation={(value) => navigation.setParams({ relation: value })}
         />
       ) : (
         <UnavailablePlayer />

@@ -13,13 +13,18 @@ import { getEditedMatchValues, getNewMatchValues } from '../editorValues';
 import { useMatchQuery } from '../hooks/useMatchQuery';
 
 /** Starts from `slots`, without the players who are known to be unavailable. */
-function NewMatchForm({ title, slots, previousMatch }) {
+function NewMatchForm({ title, slots, previousMatch, isPlayed }) {
   const currentTime = useCurrentTime();
   const { hiddenUserIds } = useRelations();
   const isAvailable = (player) =>
     player && !player.isDeleted && !player.suspendedAt && !hiddenUserIds.includes(player.id);
   const availableSlots = usePlayers(slots).map((player) => (isAvailable(player) ? player.id : ''));
-  const defaultValues = getNewMatchValues({ slots: availableSlots, previousMatch, currentTime });
+  const defaultValues = getNewMatchValues({
+    slots: availableSlots,
+    previousMatch,
+    isPlayed,
+    currentTime,
+  });
   return <MatchForm title={title} defaultValues={defaultValues} />;
 }
 
@@ -57,7 +62,7 @@ function RematchForm({ matchId }) {
 export function MatchEditorScreen() {
   const { t } = useTranslation();
   const { userId } = useAccount();
-  const { matchId, rematchOfId, inviteeId } = useRoute().params ?? {};
+  const { matchId, rematchOfId, inviteeId, isOpponent, isPlayed } = useRoute().params ?? {};
 
   if (matchId) {
     return <ExistingMatchForm matchId={matchId} />;
@@ -66,6 +71,7 @@ export function MatchEditorScreen() {
     return <RematchForm matchId={rematchOfId} />;
   }
   const hasInvitee = inviteeId !== userId && idSchema.required().isValidSync(inviteeId);
-  const slots = [userId, hasInvitee ? inviteeId : '', '', ''];
-  return <NewMatchForm title={t('matches.editor.title')} slots={slots} />;
+  const invitedId = hasInvitee ? inviteeId : '';
+  const slots = isOpponent ? [userId, '', invitedId, ''] : [userId, invitedId, '', ''];
+  return <NewMatchForm title={t('matches.editor.title')} slots={slots} isPlayed={isPlayed} />;
 }

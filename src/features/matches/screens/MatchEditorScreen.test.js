@@ -26,6 +26,16 @@ test('an invitee starts as the partner', async () => {
   expect(getButton('Slot 2, Hugo Petit')).toBeOnTheScreen();
 });
 
+test('an invitee starts across the net with isOpponent', async () => {
+  await renderEditor(null, { params: { inviteeId: 'hugo', isOpponent: true } });
+  expect(getButton('Slot 3, Hugo Petit')).toBeOnTheScreen();
+});
+
+test('a match starts in the past with isPlayed', async () => {
+  await renderEditor(null, { params: { isPlayed: true } });
+  expect(screen.getByRole('tab', { name: 'Already played' })).toBeSelected();
+});
+
 test('the win probability shows once each team has a player', async () => {
   const cachedData = [
     cacheRelations({ followedUserIds: ['hugo'] }),
