@@ -4,13 +4,13 @@ import { createLiveMatch, startBroadcast, tapPoints } from '../live/liveMatch.mj
 import { expect, test } from '../support/fixtures.mjs';
 import { pressAndLoseResponse, restartOnline } from './loseResponses.mjs';
 
-test('a host resumes the session that started without a response', async ({ openApp }) => {
+test('a host goes live again after a start without a response', async ({ openApp }) => {
   const { host, match } = await createLiveMatch();
   const app = await openApp(host, { path: `/live/${match.id}/broadcast` });
   await pressAndLoseResponse(app, app.t('live.setup.start'));
   await restartOnline(app);
 
-  await startBroadcast(app, 'live.setup.resume');
+  await startBroadcast(app);
   await tapPoints(app, 'B');
   await expect
     .poll(() => readDocument(livePaths.session(match.id)))

@@ -25,7 +25,7 @@ export function LiveStage({ video, header, notice, overlay, controls, children }
   return (
     <View style={styles.screen}>
       <FocusedStatusBar isOnDarkBackground />
-      {video || <CourtIllustration palette="night" style={StyleSheet.absoluteFill} />}
+      {video || <CourtIllustration palette="night" style={styles.court} />}
       <LinearGradient colors={[colors.mediaOverlay, colors.transparent]} style={styles.topScrim} />
       <ThemeProvider appearance="dark">
         <Column style={[styles.fill, safeArea]}>
@@ -52,6 +52,7 @@ export function LiveStage({ video, header, notice, overlay, controls, children }
 
 const useStyles = createStyles((colors) => ({
   screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.mediaBackground },
+  court: { position: 'absolute', inset: 0, opacity: 0.45 },
   topScrim: { position: 'absolute', top: 0, right: 0, left: 0, height: 140 },
   fill: { flex: 1 },
   body: { flex: 1, gap: spacing.md },
