@@ -6,7 +6,7 @@ const COMMANDS_DIRECTORY = new URL('./admin/', import.meta.url);
 program
   .name('npm run admin --')
   .description(
-    'Operator commands. They use the project of GCLOUD_PROJECT and Application Default Credentials,\n' +
+    'Operator commands. They use the project of GCLOUD_PROJECT and Application Default Credentials, ' +
       'or the emulators when FIRESTORE_EMULATOR_HOST and FIREBASE_AUTH_EMULATOR_HOST are set.',
   );
 

@@ -16,7 +16,7 @@ import { runCommandAs } from '../../testing/runCommandAs.js';
 import { liftSuspension, suspendAccount } from '../safety/suspension.js';
 import { getAllDocuments } from '../shared/bulkOperations.js';
 import { readAuthUser } from './authUsers.js';
-import { finishAccountDeletions } from './deleteAccount.js';
+import { deletePlayer, finishAccountDeletions } from './deleteAccount.js';
 
 jest.mock('firebase-functions/logger');
 
@@ -140,6 +140,23 @@ describe('finishAccountDeletions', () => {
 
     expect(await findPathsContaining(context.db, player.id)).toEqual([`users/${player.id}`]);
   });
+});
+
+describe('deletePlayer', () => {
+  test('finishes on a second run after a failure', async () => {
+    const remove = jest.fn().mockRejectedValueOnce(new Error('Storage unavailable'));
+    const context = createIsolatedContext({ mediaRemover: { remove } });
+    const { id } = await createPlayer({}, context);
+    await writeDocument(`users/${id}`, { avatarUrl: listMediaUrls(id)[0] }, context);
+    await expect(deletePlayer(context, id)).rejects.toThrow('Storage unavailable');
+
+    await deletePlayer(context, id);
+
+    expect(await findPathsContaining(context.db, id)).toEqual([`users/${id}`]);
+  });
+
+  test('refuses an unknown id', () =>
+    expect(deletePlayer(createIsolatedContext(), 'unknown')).toBeRefusedWith('notFound'));
 });
 
 describe('after the deletion of a suspended player', () => {

@@ -1,10 +1,10 @@
 import { logger } from 'firebase-functions/logger';
 import { object } from 'yup';
+import { AppError } from '../../domain/AppError.js';
 import { deletedUsersQuery, pendingDeletionsQuery } from '../../domain/queries/account.js';
 import { MINUTE_MS } from '../../domain/time.js';
 import { encodeTimes } from '../../domain/timeFields.js';
 import { removeMedia } from '../feed/removeMedia.js';
-import { readPlayer } from '../safety/readPlayer.js';
 import { getDocument, processEachDocument } from '../shared/documents.js';
 import { createDisabledAuthUser, deleteAuthUser, readProviderIdentities } from './authUsers.js';
 import { erasePlayerData } from './erasePlayerData.js';
@@ -50,9 +50,11 @@ async function finishDeletion(context, userId) {
   await reference.delete();
 }
 
-/** For an operator: refuses an unknown id, and reports a failure. */
+/** For an operator: refuses an unknown id, reports a failure, and resumes after one. */
 export async function deletePlayer(context, userId) {
-  await readPlayer(context.db, context, userId);
+  if (!(await getDocument(context.db, context.db.doc(`users/${userId}`)))) {
+    throw new AppError('notFound', `Player not found: userId=${userId}`);
+  }
   await startDeletion(context, userId);
   await finishDeletion(context, userId);
 }
