@@ -25,8 +25,12 @@ export const scenes = {
     return app;
   },
   'not-found': (openApp) => openAsCamille(openApp, '/players/missing', 'profile.notFound.title'),
-  follows: (openApp) =>
-    openAsCamille(openApp, '/players/demo-leo/follows?tab=following', 'players.following'),
+  async follows(openApp) {
+    const path = '/players/demo-leo/follows?tab=following';
+    const app = await openApp(getDemoAccount('camille'), { path });
+    await app.getButton(app.t('players.following')).first().waitFor();
+    return app;
+  },
   partners: openPartners,
   async 'partners-level'(openApp) {
     const app = await openPartners(openApp);

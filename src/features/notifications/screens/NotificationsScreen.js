@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { isSameDay } from 'date-fns/isSameDay';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { EmptyState, Header, IconButton, PagedList, Screen } from '../../../components';
 import { spacing } from '../../../theme';
 import { DayLabel } from '../components/DayLabel';
@@ -59,6 +60,7 @@ export function NotificationsScreen() {
         items={notifications}
         renderItem={renderNotification}
         gap={spacing.xs}
+        contentContainerStyle={styles.content}
         header={permission.isMissing && <PermissionNotice permission={permission} />}
         empty={
           <EmptyState
@@ -73,3 +75,5 @@ export function NotificationsScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ content: { flexGrow: 1 } });

@@ -16,7 +16,7 @@ function NoPosts({ player, isOwnProfile }) {
   const navigation = useNavigation();
   return (
     <EmptyState
-      icon="image-multiple-outline"
+      illustration={false}
       title={t('profile.noPosts.title')}
       message={t(isOwnProfile ? 'profile.noPosts.own' : 'profile.noPosts.other', {
         name: player.displayName,

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Column, CourtIllustration, Icon, Row, Text, Touchable } from '../../../components';
-import { createStyles, radii, spacing, useTheme } from '../../../theme';
+import { createStyles, radii, spacing, ThemeProvider, useTheme } from '../../../theme';
 import { useClubQuery } from '../../clubs/hooks/useClubQuery';
 import { PlayerAvatar } from '../../players/components/PlayerAvatar';
 import { PlayerBadges } from './PlayerBadges';
@@ -57,7 +57,9 @@ export function ProfileCover({ player }) {
           <Text variant="bodySmall" color="onMediaSecondary">
             {player.region}
           </Text>
-          <PlayerBadges player={player} isOnMedia style={styles.badges} />
+          <ThemeProvider appearance="dark">
+            <PlayerBadges player={player} isOnMedia style={styles.badges} />
+          </ThemeProvider>
         </Column>
       </Row>
     </View>
