@@ -46,6 +46,7 @@ export function ReportSheet({ isVisible, onClose, targetType, targetId }) {
         autoFocus={isCommentRequired}
         multiline
         label={t(isCommentRequired ? 'safety.report.comment' : 'safety.report.optional')}
+        placeholder={t('safety.report.placeholder')}
         maxLength={MAX_REPORT_COMMENT_LENGTH}
         onChangeText={setComment}
         {...comment}
