@@ -20,8 +20,11 @@ const openScoreEntry = createDemoScene('/matches/demo-match-ready/score', 'match
 const openEditor = createDemoScene('/match-editor', 'matches.editor.courtHint');
 
 async function openValidatedMatch(openApp) {
-  const { players, path } = await createMatchWithPlayers('validated');
-  const app = await openApp(players[0], { path });
+  const app = await openApp(getDemoAccount('camille'), { path: '/matches?tab=history' });
+  await app
+    .getText(/^Camille \/ \p{L}/u)
+    .first()
+    .click();
   await app.expectText(app.t('matches.points.moved'));
   return app;
 }

@@ -13,7 +13,7 @@ const SIZES = {
     avatarSize: 28,
     nameVariants: { strong: 'label', dimmed: 'bodySmall' },
     gamesVariant: 'subheading',
-    gamesWidth: 20,
+    gamesWidth: 18,
   },
   medium: {
     avatarSize: 28,

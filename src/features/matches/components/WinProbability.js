@@ -14,7 +14,7 @@ export function WinProbability({ teams: [team, otherTeam] }) {
     return (
       <Column gap={0} style={styles.team}>
         <Text variant="label" align={align}>
-          {formatPercent(teamPercent / 100)}
+          {t('ranking.explanation.chance', { chance: formatPercent(teamPercent / 100) })}
         </Text>
         <Text variant="caption" color="textSecondary" align={align}>
           {name} · {formatNumber(Math.round(rating))}

@@ -41,7 +41,9 @@ export function MatchHeader({ match, actions }) {
   const isValidated = match.state === 'validated';
   const needsYear = isValidated && !isThisYear(match.scheduledAt);
   const dateText = formatDate(match.scheduledAt, needsYear ? 'dateYear' : 'weekdayDateTime');
-  const facts = [dateText, t('matches.bestOfThree'), match.goldenPoint && t('matches.goldenPoint')];
+  const stateText = match.openSlot
+    ? t('matches.detail.openToLevel', { level: formatLevel(match.level) })
+    : t(`matches.states.${match.state}`);
   const menuActions = MENU_ITEMS.filter(({ action }) => actions.can(action)).map(
     ({ action, handler, ...item }) => ({
       ...item,
@@ -84,19 +86,16 @@ export function MatchHeader({ match, actions }) {
     <>
       <HeroHeader title={t('matches.detail.title')} actions={buttons} overlap={SCOREBOARD_OVERLAP}>
         <Row wrap gap={6}>
-          <Badge tone="onAccentSolid" label={t(`matches.states.${match.state}`)} />
-          {match.openSlot && (
-            <Badge
-              tone="onAccent"
-              label={t('matches.detail.openToLevel', { level: formatLevel(match.level) })}
-            />
+          <Badge tone="onAccentSolid" label={stateText} />
+          {match.goldenPoint && (
+            <Badge tone="onAccent" icon="star-four-points" label={t('matches.goldenPoint')} />
           )}
         </Row>
         <Text variant="title" color="onAccent" numberOfLines={2}>
           {match.venueText}
         </Text>
         <Text variant="bodySmall" color="onAccent">
-          {facts.filter(Boolean).join(' · ')}
+          {dateText} · {t('matches.bestOfThree')}
         </Text>
       </HeroHeader>
       <ActionSheet

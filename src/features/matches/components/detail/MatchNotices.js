@@ -2,7 +2,7 @@ import { areOpponents, getTeam } from '@rebond/functions/domain/matches/lineup';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../../../api/AccountProvider';
 import { useIsOnline } from '../../../../api/useIsOnline';
-import { Button, Card, Column, Notice, Text } from '../../../../components';
+import { Button, Card, Column, EmptyState, Notice, Text } from '../../../../components';
 import { spacing } from '../../../../theme';
 import { usePlayerName } from '../../../players/hooks/usePlayerName';
 import { usePlayer } from '../../../players/hooks/usePlayers';
@@ -114,7 +114,12 @@ export function MatchNotices({ match, queuedEntry, actions }) {
         ))}
       {match.state === 'draft' && <Notice message={t('matches.notices.draft')} />}
       {match.state === 'cancelled' && (
-        <Notice icon="calendar-remove" message={t('matches.notices.cancelled')} />
+        <EmptyState
+          icon="calendar-remove"
+          tone="neutral"
+          title={t('matches.notices.cancelled')}
+          message={t('matches.notices.cancelledHint')}
+        />
       )}
       {isAutoValidated && (
         <Notice icon="timer-check" message={t('matches.notices.autoValidated')} />

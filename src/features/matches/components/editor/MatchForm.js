@@ -7,6 +7,7 @@ import {
   SegmentedControl,
   SwitchRow,
 } from '../../../../components';
+import { useFormat } from '../../../../i18n/useFormat';
 import { useCurrentTime } from '../../../../utils/useCurrentTime';
 import { getSuggestedTime } from '../../editorValues';
 import { useMatchForm } from '../../hooks/useMatchForm';
@@ -26,9 +27,11 @@ function getSaveLabelKey({ slots, openSlotIndexes }, editedMatch) {
 
 export function MatchForm({ title, defaultValues, editedMatch }) {
   const { t } = useTranslation();
+  const { formatDate } = useFormat();
   const currentTime = useCurrentTime();
   const { control, values, changeValues, saveMatch } = useMatchForm({ defaultValues, editedMatch });
   const isPlayed = values.scheduledAt < currentTime;
+  const dateText = formatDate(values.scheduledAt, 'weekdayDateTime');
   const timingOptions = [
     { value: false, label: t('matches.editor.toPlay') },
     { value: true, label: t('matches.editor.played') },
@@ -44,7 +47,7 @@ export function MatchForm({ title, defaultValues, editedMatch }) {
   return (
     <Screen
       isScrollable
-      header={<Header title={title} backIcon="close" />}
+      header={<Header title={title} subtitle={dateText} backIcon="close" />}
       footer={<Button label={t(getSaveLabelKey(values, editedMatch))} onPress={saveMatch} />}
     >
       <LineupField lineup={values} canOpenSlots={!isPlayed} onChange={changeValues} />
