@@ -11,11 +11,20 @@ function createNamedPlayers() {
 }
 
 const getChart = (app) => app.getByRole('img', /^Points (by month|par mois)/);
+const getPinnedRow = (app) => app.getButton(new RegExp(`^${app.t('ranking.board.jump')}`));
 
 async function openRanking(openApp, account = camille) {
   const app = await openApp(account, { path: '/ranking' });
   await getChart(app).waitFor();
   await app.expectText(app.t('ranking.ordinal', { count: 1, ordinal: true }));
+  return app;
+}
+
+async function openRegion(openApp) {
+  const app = await openRanking(openApp, getDemoAccount('hugo'));
+  await app.press(app.t('ranking.scopes.region'), 'tab');
+  await app.expectText(new RegExp(app.t('ranking.outOf.region', { total: '.+' })));
+  await getPinnedRow(app).waitFor();
   return app;
 }
 
@@ -27,10 +36,10 @@ async function openPointsHistory(openApp) {
 
 export const scenes = {
   friends: (openApp) => openRanking(openApp),
+  region: openRegion,
   async 'region-own-position'(openApp) {
-    const app = await openRanking(openApp, getDemoAccount('hugo'));
-    await app.press(app.t('ranking.scopes.region'), 'tab');
-    await app.press(new RegExp(`^${app.t('ranking.board.jump')}`));
+    const app = await openRegion(openApp);
+    await getPinnedRow(app).click();
     await app.getButton(app.t('ranking.board.showTop')).waitFor();
     await app.getButton(new RegExp(`^\\w+ \\d+, ${app.t('common.you')},`)).waitFor();
     return app;

@@ -1,3 +1,4 @@
+import { simulateChange } from '@rebond/functions/domain/ranking/explanation';
 import { listChartMonths } from '@rebond/functions/domain/ranking/months';
 import { addRanks, sortByPoints } from '@rebond/functions/domain/ranking/ranks';
 import { getMonth } from '@rebond/functions/domain/time';
@@ -5,6 +6,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildResults, LOSS, WIN } from '../../testing/buildResults';
 import { buildPlayer, renderWithProviders } from '../../testing/renderWithProviders';
 import { historyKeys } from '../history/hooks/historyKeys';
+import { PointsExplanation } from './components/PointsExplanation';
 import { ValidationSheet } from './components/ValidationSheet';
 import { rankingKeys } from './hooks/rankingKeys';
 import { HowPointsWorkScreen } from './screens/HowPointsWorkScreen';
@@ -112,6 +114,15 @@ test('the simulator pays more for beating a stronger pair', async () => {
   await renderWithProviders(<HowPointsWorkScreen />, { player: buildPlayer() });
   pressButton('Raise the points: Opponent 1');
   expect(screen.getByText('+17')).toBeOnTheScreen();
+});
+
+test('the shown formula rounds to the points earned', async () => {
+  const change = simulateChange(
+    { self: 1011, partner: 1010, firstOpponent: 1000, secondOpponent: 1000 },
+    true,
+  );
+  await renderWithProviders(<PointsExplanation change={change} />);
+  expect(screen.getByText(/32 × 48.5%, rounded to 16/)).toBeOnTheScreen();
 });
 
 describe('ValidationSheet', () => {

@@ -30,7 +30,7 @@ function TeamFigures({ title, rating, chance, align }) {
 /** From the two team ratings to the new total, for a `pointsChanges` document. */
 export function PointsExplanation({ change }) {
   const { t } = useTranslation();
-  const { formatDelta, formatNumber, formatPercent } = useFormat();
+  const { formatDelta, formatNumber } = useFormat();
   const { isWin, delta, pointsAfter, teamRating, opponentRating } = change;
   const { winChance, otherResultChance, eloPoints } = explainChange(change);
   const floorText = describeFloor(t, change);
@@ -72,7 +72,8 @@ export function PointsExplanation({ change }) {
       <Text variant="bodySmall" color="textSecondary">
         {t(`ranking.explanation.${isWin ? 'win' : 'loss'}.formula`, {
           factor: K_FACTOR,
-          chance: formatPercent(otherResultChance),
+          // With a whole percentage, the product can round to another number than `eloPoints`.
+          percent: formatNumber(100 * otherResultChance),
           count: eloPoints,
         })}
       </Text>
