@@ -20,7 +20,14 @@ export function AccountProvider({ userId, children }) {
     };
   });
 
-  useEffect(() => () => queryClient.clear(), [queryClient]);
+  useEffect(
+    () => () => {
+      // A delayed write would otherwise restore the data of a revoked session after its erasure.
+      account.accountStorage.close();
+      queryClient.clear();
+    },
+    [account, queryClient],
+  );
 
   return (
     <AccountContext value={account}>
