@@ -5,11 +5,8 @@ import { createStyles, GUTTER, spacing } from '../../theme';
 export function Footer({ bottomInset, onHeightChange, children }) {
   const styles = useStyles();
   return (
-    <View
-      style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}
-      onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}
-    >
-      {children}
+    <View onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}>
+      <View style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}>{children}</View>
     </View>
   );
 }
