@@ -70,6 +70,13 @@ test('an incomplete step shows its errors', async () => {
   expect(await screen.findAllByText('This field is required.')).toHaveLength(3);
 });
 
+test('the first invalid field is named beside the button', async () => {
+  await renderEditor({});
+  await fireEventAsync.changeText(await screen.findByLabelText('Name'), 'Open de mars');
+  await pressButton('Continue');
+  expect(await screen.findByText('Check the field “Category”.')).toBeOnTheScreen();
+});
+
 test('an edit sends only the changed fields', async () => {
   await renderEditor({ tournamentId: tournament.id });
   await fireEventAsync.press(screen.getByRole('radio', { name: 'P500' }));

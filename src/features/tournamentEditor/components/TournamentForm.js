@@ -55,6 +55,8 @@ export function TournamentForm({ title, publishers, ...formOptions }) {
   const { name, fieldNames, Content } = STEPS[stepIndex];
   const isLastStep = stepIndex === STEPS.length - 1;
   const openPreviousStep = stepIndex === 0 ? null : () => setStepIndex(stepIndex - 1);
+  // The field's own error may be scrolled out of view.
+  const invalidName = fieldNames.find((fieldName) => form.formState.errors[fieldName]);
   useHardwareBack(openPreviousStep);
 
   async function openNextStep() {
@@ -81,6 +83,13 @@ export function TournamentForm({ title, publishers, ...formOptions }) {
   const footer = (
     <>
       {saveMutation.error && <Notice tone="error" title={getErrorMessage(saveMutation.error)} />}
+      {Boolean(invalidName) && (
+        <Text variant="bodySmall" color="error" align="center">
+          {t('tournamentEditor.invalidField', {
+            label: t(`tournamentEditor.fields.${invalidName}`),
+          })}
+        </Text>
+      )}
       <Row>
         {!isLastStep && (
           <Button
