@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionSheet, Badge, HeroHeader, IconButton, Row, Text } from '../../../components';
 import { SafetyMenu } from '../../safety/components/SafetyMenu';
 import { usePhaseLabel } from '../../schedule/hooks/usePhaseLabel';
+import { useScheduleEntry } from '../../schedule/hooks/useSchedule';
 import { useOwnerActions } from '../../tournamentEditor/hooks/useOwnerActions';
 import { useTournamentActions } from '../hooks/useTournamentActions';
 
@@ -35,6 +36,7 @@ export function TournamentHero({ tournament }) {
   const { t } = useTranslation();
   const { shareTournament } = useTournamentActions(tournament);
   const phaseLabel = usePhaseLabel(tournament);
+  const { entry } = useScheduleEntry(tournament.id);
   const { name, category, type, gender } = tournament;
 
   const actions = (
@@ -64,7 +66,7 @@ export function TournamentHero({ tournament }) {
         {name}
       </Text>
       <Text variant="label" color="onAccent">
-        {phaseLabel}
+        {entry ? t('tournamentDetail.scheduled', { phase: phaseLabel }) : phaseLabel}
       </Text>
     </HeroHeader>
   );

@@ -12,6 +12,7 @@ import {
   QueryState,
   Screen,
   SectionLabel,
+  Touchable,
 } from '../../../components';
 import { useCurrentTime } from '../../../utils/useCurrentTime';
 import { ReminderSection } from '../../schedule/components/ReminderSection';
@@ -22,6 +23,7 @@ import { FactsCard } from '../components/FactsCard';
 import { FormatStrip } from '../components/FormatStrip';
 import { RegistrationSection } from '../components/RegistrationSection';
 import { TournamentHero } from '../components/TournamentHero';
+import { useTournamentActions } from '../hooks/useTournamentActions';
 import { useTournamentQuery } from '../hooks/useTournamentQuery';
 
 function ClosedNotice({ tournament }) {
@@ -37,6 +39,7 @@ function TournamentDetail({ tournament }) {
   const { t } = useTranslation();
   const currentTime = useCurrentTime();
   const exportToCalendar = useCalendarExport();
+  const { openDirections } = useTournamentActions(tournament);
   const [preferredReminder, setPreferredReminder] = useState('day');
   const isOpen = isSchedulable(tournament, currentTime);
 
@@ -62,7 +65,9 @@ function TournamentDetail({ tournament }) {
       )}
       <Column>
         <SectionLabel title={t('tournamentDetail.location')} />
-        <MapPreview position={tournament} />
+        <Touchable label={t('tournamentDetail.openMap')} onPress={openDirections}>
+          <MapPreview position={tournament} />
+        </Touchable>
       </Column>
       {isOpen && (
         <Button

@@ -1,6 +1,8 @@
+import { createEntry } from '@rebond/functions/domain/schedule/entries';
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { buildTournament } from '../../../../functions/testing/buildTournament';
 import { renderWithProviders } from '../../../testing/renderWithProviders';
+import { SCHEDULE_KEY } from '../../schedule/hooks/useSchedule';
 import { tournamentKeys } from '../../tournaments/hooks/tournamentKeys';
 import { getTournamentKey } from '../hooks/useTournamentQuery';
 import { TournamentDetailScreen } from './TournamentDetailScreen';
@@ -21,6 +23,16 @@ const pressButton = (name) => fireEventAsync.press(screen.getByRole('button', { 
 test('the reminder is one day before by default', async () => {
   await renderDetail();
   expect(screen.getByRole('tab', { name: '1 day before' })).toBeSelected();
+});
+
+test('a scheduled tournament says so under its name', async () => {
+  const tournament = buildTournament({ startDate: FRIDAY });
+  const entry = createEntry({ userId: 'camille', tournament, reminder: 'off', currentTime: 0 });
+  await renderScreen(tournament.id, [
+    [getTournamentKey(tournament.id), tournament],
+    [SCHEDULE_KEY, [entry]],
+  ]);
+  expect(screen.getByText(/In your schedule$/)).toBeOnTheScreen();
 });
 
 test('a time in another zone is shown as written, and marked as local', async () => {
@@ -54,9 +66,9 @@ test('the registration button names the host that it opens', async () => {
   await waitFor(() => expect(services.externalLinks.openUrl).toHaveBeenCalledWith(registrationUrl));
 });
 
-test('directions lead to the venue', async () => {
+test.each(['Directions', 'Open the venue in Maps'])('"%s" leads to the venue', async (name) => {
   const { services } = await renderDetail({ lat: 45.7, lng: 4.8 });
-  await pressButton('Directions');
+  await pressButton(name);
   await waitFor(() =>
     expect(services.externalLinks.openDirections).toHaveBeenCalledWith({ lat: 45.7, lng: 4.8 }),
   );

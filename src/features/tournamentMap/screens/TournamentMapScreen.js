@@ -110,7 +110,7 @@ export function TournamentMapScreen() {
         title={position ? t('tournamentMap.nearby') : region}
         actions={
           <MapButton
-            icon={position ? 'crosshairs-gps' : 'crosshairs-question'}
+            icon={position ? 'crosshairs-gps' : 'crosshairs'}
             label={t('tournamentMap.locate')}
             onPress={centerOnPlayer}
           />

@@ -1,11 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Row } from '../../../components';
 import { CalendarDateField } from './CalendarDateField';
+
+const MIN_FIELD_WIDTH = 165;
 
 /** `value` is `{ fromDate, toDate }`. Moving one end past the other moves both. */
 export function DateRangeFields({ value, minimumDate, onChange }) {
   const { t } = useTranslation();
+  const fieldStyle = { flexGrow: 1, flexBasis: MIN_FIELD_WIDTH * useWindowDimensions().fontScale };
 
   function changeDate(name, date) {
     const range = { ...value, [name]: date };
@@ -15,7 +18,7 @@ export function DateRangeFields({ value, minimumDate, onChange }) {
   return (
     <Row wrap align="flex-start">
       {['fromDate', 'toDate'].map((name) => (
-        <View key={name} style={styles.field}>
+        <View key={name} style={fieldStyle}>
           <CalendarDateField
             label={t(`tournaments.filters.${name}`)}
             value={value[name]}
@@ -27,5 +30,3 @@ export function DateRangeFields({ value, minimumDate, onChange }) {
     </Row>
   );
 }
-
-const styles = StyleSheet.create({ field: { flexGrow: 1, flexBasis: 165 } });

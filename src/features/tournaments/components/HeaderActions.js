@@ -5,7 +5,7 @@ import { IconButton, Row } from '../../../components';
 import { spacing } from '../../../theme';
 import { useCanPublishTournaments } from '../../tournamentEditor/hooks/useCanPublishTournaments';
 
-/** Below this window width, three spaced buttons would truncate the title. */
+/** Below this window width, at the default text size, three spaced buttons would truncate the title. */
 const THREE_BUTTON_MIN_WIDTH = 375;
 
 const PUBLISHER_ACTION = {
@@ -22,7 +22,8 @@ export function HeaderActions() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const canPublish = useCanPublishTournaments();
-  const isCompact = useWindowDimensions().width < THREE_BUTTON_MIN_WIDTH && canPublish;
+  const { width, fontScale } = useWindowDimensions();
+  const isCompact = width / fontScale < THREE_BUTTON_MIN_WIDTH && canPublish;
   const actions = canPublish ? [PUBLISHER_ACTION, ...PLAYER_ACTIONS] : PLAYER_ACTIONS;
 
   return (

@@ -22,7 +22,8 @@ export function TournamentCard({ tournament, trailing, origin }) {
   const player = useCurrentPlayer();
   const { formatDistance } = useFormat();
   const formatDateRange = useFormatDateRange();
-  const isCompact = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const { width, fontScale } = useWindowDimensions();
+  const isCompact = width / fontScale < NARROW_WINDOW_WIDTH;
 
   const { name, venueText, city, startDate, endDate, startTime } = tournament;
   const venue = venueText.includes(city) ? venueText : `${venueText}, ${city}`;

@@ -27,11 +27,13 @@ export function TournamentsScreen() {
           onClear={search.clearRecentSearches}
         />
       )}
-      <ResultSummary
-        resultCount={list.resultCount}
-        sortOrder={settings.sortOrder}
-        onChangeSortOrder={(sortOrder) => settings.updateSettings({ sortOrder })}
-      />
+      {list.resultCount !== 0 && (
+        <ResultSummary
+          resultCount={list.resultCount}
+          sortOrder={settings.sortOrder}
+          onChangeSortOrder={(sortOrder) => settings.updateSettings({ sortOrder })}
+        />
+      )}
       {catalogQuery.isLoadingError && list.query !== catalogQuery && (
         <Notice
           tone="error"
