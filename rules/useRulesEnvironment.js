@@ -1,10 +1,10 @@
 import { readFileSync } from 'node:fs';
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
-import { doc, setDoc, setLogLevel } from 'firebase/firestore';
+import { doc, setLogLevel } from 'firebase/firestore';
 import { HOST, PORTS } from '../dev/emulatorSettings.mjs';
 import { createUserDocument } from '../functions/domain/profile.js';
 import { encodeTimes } from '../functions/domain/timeFields.js';
-import { createId } from '../functions/testing/emulator.js';
+import { createIsolatedContext } from '../functions/testing/emulator.js';
 import { TEST_PROFILE } from '../functions/testing/players.js';
 
 /**
@@ -12,31 +12,33 @@ import { TEST_PROFILE } from '../functions/testing/players.js';
  * active players `owner` and `other`, and the accounts `deleted` and `suspended`.
  */
 export function useRulesEnvironment() {
+  const { db, projectId } = createIsolatedContext();
+  const clientsByUserId = new Map();
   let environment;
 
   function seed(documentsByPath) {
-    return environment.withSecurityRulesDisabled((context) => {
-      const firestore = context.firestore();
-      return Promise.all(
-        Object.entries(documentsByPath).map(([path, data]) =>
-          setDoc(doc(firestore, path), encodeTimes(data)),
-        ),
-      );
-    });
+    const batch = db.batch();
+    for (const [path, data] of Object.entries(documentsByPath)) {
+      batch.set(db.doc(path), encodeTimes(data));
+    }
+    return batch.commit();
   }
 
-  /** A null `userId` is a signed-out client. */
+  /** A null `userId` is a signed-out client. A client is slow to create, so tests share it. */
   function getFirestoreAs(userId) {
-    const context = userId
-      ? environment.authenticatedContext(userId)
-      : environment.unauthenticatedContext();
-    return context.firestore();
+    if (!clientsByUserId.has(userId)) {
+      const context = userId
+        ? environment.authenticatedContext(userId)
+        : environment.unauthenticatedContext();
+      clientsByUserId.set(userId, context.firestore());
+    }
+    return clientsByUserId.get(userId);
   }
 
   beforeAll(async () => {
     setLogLevel('silent');
     environment = await initializeTestEnvironment({
-      projectId: createId('demo'),
+      projectId,
       firestore: {
         host: HOST,
         port: PORTS.firestore,

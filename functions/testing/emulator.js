@@ -30,7 +30,8 @@ export function createIsolatedContext(overrides = {}) {
   const projectId = createId('demo');
   isolatedProjectIds.push(projectId);
   const db = getFirestore(initializeApp({ projectId }, projectId));
-  return { db, auth: sharedContext.auth, currentTime: Date.UTC(2027, 0, 10, 12), ...overrides };
+  const currentTime = Date.UTC(2027, 0, 10, 12);
+  return { projectId, db, auth: sharedContext.auth, currentTime, ...overrides };
 }
 
 export function readDocument(path, { db } = sharedContext) {
