@@ -11,6 +11,17 @@ async function confirmDeletion(app) {
   await app.expectText('Your account was deleted');
 }
 
+/** Replaces the app with an empty page of the same origin, which keeps its storage. */
+async function stopApp(app) {
+  await app.page.route('**/stopped', (route) => route.fulfill({ contentType: 'text/html' }));
+  await app.open('/stopped');
+}
+
+async function listStoredKeys(app, player) {
+  const storedKeys = await app.page.evaluate(() => Object.keys(sessionStorage));
+  return storedKeys.filter((key) => key.includes(player.id));
+}
+
 async function createValidatedMatch() {
   const players = await createPlayers(4);
   const [match] = await createValidatedMatches(players, [{}]);
@@ -47,12 +58,25 @@ test('a deletion empties the phone, and signing in again starts onboarding', asy
   const app = await openApp(player, { path: '/delete-account' });
   await app.waitForStoredText('hiddenUserIds');
   await confirmDeletion(app);
-  const storedKeys = await app.page.evaluate(() => Object.keys(sessionStorage));
-  expect(storedKeys.filter((key) => key.includes(player.id))).toEqual([]);
+  expect(await listStoredKeys(app, player)).toEqual([]);
 
   await expect.poll(() => readDocument(`accountDeletions/${player.id}`)).toBeNull();
   await app.press('Continue with Google');
   await app.expectText('Welcome to Rebond');
+});
+
+test('a deletion that ends while the app is closed empties the phone at its next start', async ({
+  openApp,
+}) => {
+  const player = await createPlayer();
+  const app = await openApp(player, { path: '/delete-account' });
+  await app.waitForStoredText('hiddenUserIds');
+  await stopApp(app);
+  await runCommandAs(sharedContext, player, 'account', 'deleteAccount', {});
+
+  await app.open('/');
+  await expect(app.getButton('Continue with Google')).toBeVisible();
+  await expect.poll(() => listStoredKeys(app, player)).toEqual([]);
 });
 
 test('a sole manager transfers the club before the deletion', async ({ openApp }) => {
