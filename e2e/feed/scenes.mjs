@@ -1,3 +1,5 @@
+import { getDemoMediaUrl } from '../../dev/demoData/demoMedia.mjs';
+import { HOUR_MS } from '../../functions/domain/time.js';
 import { createLiveSession } from '../../functions/testing/liveSessions.js';
 import { createMatch } from '../../functions/testing/matches.js';
 import { createPlayer } from '../../functions/testing/players.js';
@@ -8,6 +10,7 @@ import { createFollower, fillPhotoPost } from './actions.mjs';
 async function openHome(openApp) {
   const app = await openApp(getDemoAccount('camille'));
   await app.getByRole('article').first().waitFor();
+  await app.getButton(app.t('feed.stories.unseen', { name: 'Hugo Petit' })).waitFor();
   return app;
 }
 
@@ -52,6 +55,23 @@ export const scenes = {
     return app;
   },
   story: (openApp) => openStory(openApp, 'Léo Bernard'),
+  async 'story-long-caption'(openApp) {
+    const author = await createPlayer({ displayName: 'Marie-Charlotte de La Fontaine' });
+    await createPost({
+      uploaderId: author.id,
+      kind: 'story',
+      expiresAt: Date.now() + HOUR_MS,
+      caption: 'Trois heures de match, deux tie-breaks et une bandeja pour finir. '
+        .repeat(7)
+        .trim(),
+      mediaUrl: getDemoMediaUrl(author.id, 'court-1.jpg'),
+      mediaType: 'photo',
+    });
+    const app = await openApp(await createFollower([author]));
+    await app.press(app.t('feed.stories.unseen', { name: author.displayName }));
+    await app.press(app.t('feed.stories.pause'));
+    return app;
+  },
   'story-result': (openApp) => openStory(openApp, 'Hugo Petit'),
   async camera(openApp) {
     const app = await openCamera(openApp);
