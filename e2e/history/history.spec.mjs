@@ -45,5 +45,5 @@ test('statistics lead to the head-to-head with an opponent', async ({ openApp })
   const app = await openHistory(openApp);
   await app.press(/^Statistics: 25 wins · 1 loss/);
   await app.press('Cleo Vidal, 25 wins · 1 loss');
-  await app.expectText('25 – 1');
+  await app.expectText('25–1');
 });

@@ -66,7 +66,7 @@ test('a loss that the floor clips says so', async () => {
 
 test.each([
   ['camille', 'Withdraw my request'],
-  ['hugo', 'Agree to cancel'],
+  ['hugo', 'Agree'],
 ])('after a cancellation request by camille, %s is offered "%s"', async (viewerId, name) => {
   const match = buildTestMatch('in_progress', { cancellationRequestedBy: 'camille' });
   await renderDetail(match, { viewerId });

@@ -1,8 +1,9 @@
 import { areOpponents, getTeam } from '@rebond/functions/domain/matches/lineup';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useAccount } from '../../../../api/AccountProvider';
 import { useIsOnline } from '../../../../api/useIsOnline';
-import { Button, Card, Column, EmptyState, Notice, Text } from '../../../../components';
+import { Button, Card, Column, EmptyState, Notice, Row, Text } from '../../../../components';
 import { spacing } from '../../../../theme';
 import { usePlayerName } from '../../../players/hooks/usePlayerName';
 import { usePlayer } from '../../../players/hooks/usePlayers';
@@ -64,23 +65,27 @@ function CancellationRequest({ match, actions }) {
     );
   }
   return (
-    <Card tone="accent">
-      <Column gap={spacing.sm}>
+    <Card tone="accent" style={styles.card}>
+      <Column gap={2}>
         <Text variant="bodyStrong">{t('matches.questions.cancellation.summary', { name })}</Text>
         <Text variant="bodySmall">{t('matches.notices.cancellationEffect')}</Text>
+      </Column>
+      <Row>
+        <Button
+          size="small"
+          variant="secondary"
+          label={t('matches.actions.keepMatch')}
+          onPress={actions.dismissCancellation}
+          style={styles.button}
+        />
         <Button
           size="small"
           variant="inverse"
-          label={t('matches.actions.keepMatch')}
-          onPress={actions.dismissCancellation}
-        />
-        <Button
-          size="small"
-          variant="ghost"
           label={t('matches.actions.agreeToCancel')}
           onPress={actions.cancelMatch}
+          style={styles.button}
         />
-      </Column>
+      </Row>
     </Card>
   );
 }
@@ -127,3 +132,5 @@ export function MatchNotices({ match, queuedEntry, actions }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ card: { gap: spacing.md }, button: { flex: 1 } });

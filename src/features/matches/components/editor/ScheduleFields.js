@@ -18,7 +18,7 @@ export function ScheduleFields({ scheduledAt, currentTime, onChange }) {
   const { t } = useTranslation();
   const value = new Date(scheduledAt);
   return (
-    <Row gap={spacing.md} align="flex-start">
+    <Row wrap gap={spacing.md} align="flex-start">
       <View style={styles.date}>
         <DateTimeField
           mode="date"
@@ -41,4 +41,8 @@ export function ScheduleFields({ scheduledAt, currentTime, onChange }) {
   );
 }
 
-const styles = StyleSheet.create({ date: { flex: 3 }, time: { flex: 2 } });
+// The fields stack on a phone that is too narrow for both.
+const styles = StyleSheet.create({
+  date: { flexGrow: 3, flexBasis: 188 },
+  time: { flexGrow: 2, flexBasis: 124 },
+});
