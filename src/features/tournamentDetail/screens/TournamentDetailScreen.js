@@ -3,6 +3,7 @@ import { isSchedulable } from '@rebond/functions/domain/schedule/entries';
 import { resolveReminder } from '@rebond/functions/domain/schedule/reminders';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import {
   Button,
   Column,
@@ -14,6 +15,7 @@ import {
   SectionLabel,
   Touchable,
 } from '../../../components';
+import { radii, useTheme } from '../../../theme';
 import { useCurrentTime } from '../../../utils/useCurrentTime';
 import { ReminderSection } from '../../schedule/components/ReminderSection';
 import { useCalendarExport } from '../../schedule/hooks/useCalendarExport';
@@ -37,6 +39,7 @@ function ClosedNotice({ tournament }) {
 
 function TournamentDetail({ tournament }) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const currentTime = useCurrentTime();
   const exportToCalendar = useCalendarExport();
   const { openDirections } = useTournamentActions(tournament);
@@ -65,9 +68,15 @@ function TournamentDetail({ tournament }) {
       )}
       <Column>
         <SectionLabel title={t('tournamentDetail.location')} />
-        <Touchable label={t('tournamentDetail.openMap')} onPress={openDirections}>
+        <View>
           <MapPreview position={tournament} />
-        </Touchable>
+          <Touchable
+            label={t('tournamentDetail.openMap')}
+            onPress={openDirections}
+            style={StyleSheet.absoluteFill}
+            pressedStyle={{ backgroundColor: colors.backdrop, borderRadius: radii.lg }}
+          />
+        </View>
       </Column>
       {isOpen && (
         <Button
