@@ -19,6 +19,8 @@ service cloud.firestore {
       allow update: if isClubManager(clubId)
         && resource.data.isArchived == false
         && changesOnly(['name', 'searchPrefixes', 'address', 'region', 'courts', 'lat', 'lng', 'geohash'])
+        // A verified club could otherwise take the name of another one.
+        && (resource.data.isVerified == false || isUnchanged('name'))
         && isValidClub(request.resource.data);
     }
 
@@ -81,8 +83,11 @@ service cloud.firestore {
     }
 
     // A media URL ends with `/<uploader id>/<file id>`, and the server removes no other uploader's file.
+    // It starts with the media store's base URL, since every phone that shows it contacts its host.
     function isOwnMediaUrl(value) {
+      let prefix = getData('configuration', 'media').baseUrl + '/';
       return isText(value, 1, 500)
+        && value[0:prefix.size()] == prefix
         && value.matches('https?://[^?#%\\\\\\s]+/' + request.auth.uid + '/[A-Za-z0-9][A-Za-z0-9._-]*');
     }
 

@@ -14,6 +14,8 @@ match /clubs/{clubId} {
   allow update: if isClubManager(clubId)
     && resource.data.isArchived == false
     && changesOnly(['name', 'searchPrefixes', 'address', 'region', 'courts', 'lat', 'lng', 'geohash'])
+    // A verified club could otherwise take the name of another one.
+    && (resource.data.isVerified == false || isUnchanged('name'))
     && isValidClub(request.resource.data);
 }
 

@@ -23,6 +23,7 @@ describe('clubs', () => {
   beforeEach(() =>
     seed({
       'clubs/port': buildClub({ managerIds: ['owner', 'suspended', 'deleted'] }),
+      'clubs/verified': buildClub({ managerIds: ['owner'], isVerified: true }),
       'clubs/closed': buildClub({ managerIds: ['owner'], isArchived: true }),
     }),
   );
@@ -61,6 +62,14 @@ describe('clubs', () => {
     { courts: 2.5 },
     { lat: 91 },
   ])('a manager cannot write %j', (changes) => assertFails(updateClubAs('owner', changes)));
+
+  test('a verified club cannot be renamed', () =>
+    assertFails(updateClubAs('owner', { name: 'Padel de la Rade' }, 'verified')));
+
+  test('a verified club can change its other fields', () =>
+    assertSucceeds(
+      updateClubAs('owner', createClubFields({ ...CLUB_VALUES, courts: 9 }), 'verified'),
+    ));
 
   test('an archived club cannot be edited', () =>
     assertFails(updateClubAs('owner', { courts: 6 }, 'closed')));

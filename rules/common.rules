@@ -53,8 +53,11 @@ function isSearchPrefixList(value) {
 }
 
 // A media URL ends with `/<uploader id>/<file id>`, and the server removes no other uploader's file.
+// It starts with the media store's base URL, since every phone that shows it contacts its host.
 function isOwnMediaUrl(value) {
+  let prefix = getData('configuration', 'media').baseUrl + '/';
   return isText(value, 1, 500)
+    && value[0:prefix.size()] == prefix
     && value.matches('https?://[^?#%\\\\\\s]+/' + request.auth.uid + '/[A-Za-z0-9][A-Za-z0-9._-]*');
 }
 

@@ -53,6 +53,7 @@ describe('posts', () => {
   test.each([
     ['as another player', { authorId: 'other' }],
     ['with another uploader', { uploaderId: 'other' }],
+    ['another host', { ...OWN_PHOTO, mediaUrl: 'https://media.example.com.test/owner/photo' }],
     ["another's media", { ...OWN_PHOTO, mediaUrl: 'https://media.example.com/other/photo' }],
     ['nothing', { caption: '  ' }],
     ['501 characters', { caption: 'a'.repeat(501) }],

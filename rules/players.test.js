@@ -9,6 +9,16 @@ const { seed, getReferenceAs } = useRulesEnvironment();
 describe('users', () => {
   const updateOwnProfile = (changes) => updateDoc(getReferenceAs('owner', 'users/owner'), changes);
 
+  test('an avatar is refused until the media store has a base URL', async () => {
+    await seed({ 'configuration/media': {} });
+    await assertFails(updateOwnProfile({ avatarUrl: 'https://media.example.com/owner/a.jpg' }));
+  });
+
+  test('a player cannot set the base URL of the media store', () =>
+    assertFails(
+      setDoc(getReferenceAs('owner', 'configuration/media'), { baseUrl: 'https://a.test' }),
+    ));
+
   test('a player reads another profile', () =>
     assertSucceeds(getDoc(getReferenceAs('other', 'users/owner'))));
 
@@ -42,6 +52,7 @@ describe('users', () => {
     { region: 'Atlantide' },
     { homeClubId: 'missing-club' },
     { lat: 45.774, lng: 4.832, geohash: 'u05kq5' },
+    { avatarUrl: 'https://tracker.example.org/owner/avatar.jpg' },
     { avatarUrl: 'https://media.example.com/other/avatar.jpg' },
     { avatarUrl: 'https://media.example.com/other/avatar.jpg?/owner/avatar.jpg' },
   ])('the owner cannot write %j', (changes) => assertFails(updateOwnProfile(changes)));

@@ -52,6 +52,7 @@ export function useRulesEnvironment() {
       createUserDocument({ userId, profile: TEST_PROFILE, position: null, currentTime: 0 });
     await environment.clearFirestore();
     await seed({
+      'configuration/media': { baseUrl: 'https://media.example.com' },
       'users/owner': createUser('owner'),
       'users/other': createUser('other'),
       'users/suspended': { ...createUser('suspended'), suspendedAt: 1 },

@@ -1,6 +1,8 @@
 import { getFollowId } from '../../../functions/domain/follows.js';
+import { MEDIA_CONFIGURATION_PATH } from '../../../functions/src/feed/mediaBaseUrl.js';
 import { importAuthUsers } from '../../importAuthUsers.mjs';
 import { TEST_ACCOUNTS } from '../../testAccounts.mjs';
+import { MEDIA_BASE_URL } from '../demoMedia.mjs';
 import { writeDocuments } from '../writeDocuments.mjs';
 
 export async function seed({ db, auth }, { players, clubs, follows }) {
@@ -30,6 +32,7 @@ export async function seed({ db, auth }, { players, clubs, follows }) {
 
   await importAuthUsers(auth, TEST_ACCOUNTS);
   await writeDocuments(db, [
+    [MEDIA_CONFIGURATION_PATH, { baseUrl: MEDIA_BASE_URL }],
     ...players.flatMap(createPlayerEntries),
     ...clubs.map((club) => [
       `clubs/${club.id}`,

@@ -1,8 +1,7 @@
 import { object, string } from 'yup';
-import { AppError } from '../../domain/AppError.js';
 import { CLUB_IMAGE_FIELDS, createImageUpdate, getUploaderId } from '../../domain/clubs/club.js';
-import { isUploadedBy } from '../../domain/feed/media.js';
 import { idSchema } from '../../domain/schemas.js';
+import { assertOwnMediaUrl } from '../feed/mediaBaseUrl.js';
 import { removeMedia } from '../feed/removeMedia.js';
 import { readClub, readManagedClub } from './readClub.js';
 
@@ -16,9 +15,9 @@ export const setClubImage = {
     url: string().max(MAX_URL_LENGTH).nullable().defined(),
   }),
   async handler(context, { clubId, field, url }) {
-    const { db, callerId } = context;
-    if (url !== null && !isUploadedBy(url, callerId)) {
-      throw new AppError('forbidden', `Not an upload of the caller: callerId=${callerId}`);
+    const { db } = context;
+    if (url !== null) {
+      await assertOwnMediaUrl(context, url);
     }
     const previousUrl = await db.runTransaction(async (transaction) => {
       const club = await readManagedClub(transaction, context, clubId);

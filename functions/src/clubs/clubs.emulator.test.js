@@ -6,6 +6,7 @@ import { createIsolatedContext, readDocument, writeDocument } from '../../testin
 import { createPlayer, createPlayers } from '../../testing/players.js';
 import { runCommandAs } from '../../testing/runCommandAs.js';
 import { createTournament, readCatalogEntries } from '../../testing/tournaments.js';
+import { setMediaBaseUrl } from '../feed/mediaBaseUrl.js';
 import { archiveClub, setClubVerification } from './clubStatus.js';
 import { releaseManagedClubs } from './releaseManagedClubs.js';
 
@@ -25,6 +26,7 @@ const setLogo = (caller, url = getMediaUrl(caller)) =>
 
 beforeEach(async () => {
   context = createIsolatedContext({ mediaRemover: { remove: jest.fn() } });
+  await setMediaBaseUrl(context, 'https://media.example.com');
   [manager, player] = await createPlayers(2, {}, context);
   ({ id: clubId } = await createClub({ managerIds: [manager.id] }, context));
 });
@@ -42,6 +44,13 @@ describe('createClub', () => {
     await create('first');
     await create('first');
     expect((await readDocument(`usage/${player.id}`, context)).counts).toEqual({ clubs: 1 });
+  });
+
+  test('does not rename a verified club', async () => {
+    await create('first');
+    await setClubVerification(context, 'first', true);
+    await create('first', { name: 'Padel de la Rade' });
+    expect((await readClub('first')).name).toBe(CLUB_VALUES.name);
   });
 
   test('saves the values that changed before a retry', async () => {
@@ -147,6 +156,11 @@ describe('setClubImage', () => {
 
   test('refuses a file that another player uploaded', () =>
     expect(setLogo(manager, getMediaUrl(player))).toBeRefusedWith('forbidden'));
+
+  test('refuses a file outside the media store', () =>
+    expect(setLogo(manager, `https://tracker.example.org/${manager.id}/logo`)).toBeRefusedWith(
+      'forbidden',
+    ));
 
   test('refuses a non-manager', () => expect(setLogo(player)).toBeRefusedWith('forbidden'));
 });

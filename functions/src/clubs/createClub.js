@@ -26,7 +26,9 @@ export const createClub = {
       const [club, user] = await getDocuments(transaction, [reference, db.doc(`users/${clubId}`)]);
       // A retry after a lost response, whose values the player may have changed since.
       if (club && canManageClub(club, callerId)) {
-        transaction.update(reference, createClubFields(values));
+        if (!club.isVerified) {
+          transaction.update(reference, createClubFields(values));
+        }
         return;
       }
       if (club || user) {

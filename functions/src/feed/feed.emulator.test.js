@@ -4,6 +4,7 @@ import { createPlayers } from '../../testing/players.js';
 import { createPost } from '../../testing/posts.js';
 import { runCommandAs } from '../../testing/runCommandAs.js';
 import { deleteExpiredStories } from './deleteExpiredStories.js';
+import { setMediaBaseUrl } from './mediaBaseUrl.js';
 import { recountReactions } from './recountReactions.js';
 
 let context;
@@ -143,3 +144,8 @@ describe('recountReactions', () => {
     expect(await readPost({ id: 'deleted' })).toBeNull();
   });
 });
+
+test.each(['http://media.example.com', 'https://media.example.com/', 'https://a.test?b=c'])(
+  'the media base URL %s is refused',
+  (baseUrl) => expect(setMediaBaseUrl(context, baseUrl)).toBeRefusedWith('invalidInput'),
+);

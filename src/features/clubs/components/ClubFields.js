@@ -42,7 +42,7 @@ function CourtCountField({ control }) {
   );
 }
 
-export function ClubFields({ control }) {
+export function ClubFields({ control, isVerified }) {
   const { t } = useTranslation();
   const region = useWatch({ control, name: 'region' });
   return (
@@ -54,6 +54,8 @@ export function ClubFields({ control }) {
         placeholder={t('clubs.editor.namePlaceholder')}
         maxLength={MAX_CLUB_NAME_LENGTH}
         autoCapitalize="words"
+        readOnly={isVerified}
+        hint={isVerified ? t('clubs.editor.verifiedName') : undefined}
       />
       <FormTextField
         control={control}

@@ -51,7 +51,7 @@ function ClubForm({ club, title }) {
           <Notice tone="accent" icon="shield-account" message={t('clubs.editor.introduction')} />
         )}
         {Boolean(club && mediaStore) && <ClubImageFields club={club} />}
-        <ClubFields control={form.control} />
+        <ClubFields control={form.control} isVerified={club?.isVerified} />
         {Boolean(club) && (
           <ListRow
             icon="shield-account"
