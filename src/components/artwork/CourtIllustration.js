@@ -27,7 +27,10 @@ const PATHS = {
 };
 const FLOODLIGHT_X_VALUES = [102, 298];
 
-export const CourtIllustration = memo(function CourtIllustration({ style, palette = 'sunset' }) {
+export const CourtIllustration = memo(function CourtIllustrationContent({
+  style,
+  palette = 'sunset',
+}) {
   const colors = courtPalettes[palette];
   const id = useId();
   return (

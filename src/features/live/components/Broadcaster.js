@@ -4,7 +4,7 @@ import { BroadcastConsole } from './BroadcastConsole';
 import { BroadcastSetup } from './BroadcastSetup';
 
 /** Keeps the camera and its direction from the setup into the broadcast. */
-export const Broadcaster = memo(function Broadcaster({ broadcast, match, previousSession }) {
+export const Broadcaster = memo(function BroadcasterContent({ broadcast, match, previousSession }) {
   const camera = useBroadcastCamera();
 
   if (broadcast?.status === 'live') {

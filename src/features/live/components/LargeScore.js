@@ -1,9 +1,30 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge, Column, Row, Text } from '../../../components';
 import { createStyles, radii, spacing } from '../../../theme';
 import { useStageLayout } from '../hooks/useStageLayout';
 import { StageMessage } from './StageMessage';
+
+const PointsTile = memo(function PointsTileContent({ points, teamName, isCompact }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View style={[styles.tile, isCompact && styles.compactTile]}>
+      <Text
+        variant="display"
+        align="center"
+        allowFontScaling={false}
+        style={!isCompact && styles.points}
+      >
+        {points === 'AD' ? t('live.score.advantage') : points}
+      </Text>
+      <Text variant="label" color="onMediaSecondary" align="center" numberOfLines={1}>
+        {teamName}
+      </Text>
+    </View>
+  );
+});
 
 /** Takes the place of the video. Screen readers skip its points, which the ribbon also has. */
 export function LargeScore({ score, teamNames }) {
@@ -25,21 +46,8 @@ export function LargeScore({ score, teamNames }) {
         />
       )}
       <Row gap={spacing.md}>
-        {Object.entries({ A: score.points.a, B: score.points.b }).map(([team, points]) => (
-          <View key={team} style={[styles.tile, isCompact && styles.compactTile]}>
-            <Text
-              variant="display"
-              align="center"
-              allowFontScaling={false}
-              style={!isCompact && styles.points}
-            >
-              {points === 'AD' ? t('live.score.advantage') : points}
-            </Text>
-            <Text variant="label" color="onMediaSecondary" align="center" numberOfLines={1}>
-              {teamNames[team]}
-            </Text>
-          </View>
-        ))}
+        <PointsTile points={score.points.a} teamName={teamNames.A} isCompact={isCompact} />
+        <PointsTile points={score.points.b} teamName={teamNames.B} isCompact={isCompact} />
       </Row>
     </Column>
   );

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { getSessionScore } from '@rebond/functions/domain/live/session';
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useIsOnline } from '../../../api/useIsOnline';
@@ -12,6 +12,7 @@ import { SafetyMenu } from '../../safety/components/SafetyMenu';
 import { useKeepAwake } from '../hooks/useKeepAwake';
 import { useLiveStream } from '../hooks/useLiveStream';
 import { usePresence } from '../hooks/usePresence';
+import { useSessionQuery } from '../hooks/useSessionQuery';
 import { useStageLayout } from '../hooks/useStageLayout';
 import { useTeamNames } from '../hooks/useTeamNames';
 import { CloseButton } from './CloseButton';
@@ -23,7 +24,7 @@ import { StageNotice } from './StageNotice';
 
 const EVENT_COUNT = 3;
 
-const HostHeading = memo(function HostHeading({ hostId, venueText }) {
+function HostHeading({ hostId, venueText }) {
   const host = usePlayer(hostId);
   const getPlayerName = usePlayerName();
   return (
@@ -39,9 +40,9 @@ const HostHeading = memo(function HostHeading({ hostId, venueText }) {
       </Column>
     </Row>
   );
-});
+}
 
-const SessionMenu = memo(function SessionMenu({ matchId, hostId }) {
+function SessionMenu({ matchId, hostId }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [isVisible, setIsVisible] = useState(false);
@@ -71,7 +72,17 @@ const SessionMenu = memo(function SessionMenu({ matchId, hostId }) {
       />
     </>
   );
-});
+}
+
+function ViewerOverlay({ matchId, ...overlayProps }) {
+  const { data: session } = useSessionQuery(matchId);
+  return <ScoreOverlay score={getSessionScore(session)} {...overlayProps} />;
+}
+
+function ViewerScoreboard({ matchId, teamNames }) {
+  const { data: session } = useSessionQuery(matchId);
+  return <LargeScore score={getSessionScore(session)} teamNames={teamNames} />;
+}
 
 /** A viewer's screen while `session` is live. The score does not depend on the video. */
 export function LivePlayer({ session }) {
@@ -83,7 +94,6 @@ export function LivePlayer({ session }) {
   const { VideoView, isReconnecting } = useLiveStream('watch', channelName, hasVideo);
   usePresence(matchId);
   useKeepAwake();
-  const score = getSessionScore(session);
   const status = <LiveStatus matchId={matchId} startedAt={startedAt} minViewerCount={1} />;
 
   return (
@@ -109,14 +119,14 @@ export function LivePlayer({ session }) {
         </>
       }
       overlay={
-        <ScoreOverlay
-          score={score}
+        <ViewerOverlay
+          matchId={matchId}
           teamNames={teamNames}
           eventCount={isCompact ? 0 : EVENT_COUNT}
         />
       }
     >
-      {!VideoView && <LargeScore score={score} teamNames={teamNames} />}
+      {!VideoView && <ViewerScoreboard matchId={matchId} teamNames={teamNames} />}
     </LiveStage>
   );
 }

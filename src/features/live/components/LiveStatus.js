@@ -19,7 +19,11 @@ function formatElapsedTime(durationMs) {
 }
 
 /** The elapsed time and the viewer count. A viewer sets `minViewerCount` to count themselves. */
-export const LiveStatus = memo(function LiveStatus({ matchId, startedAt, minViewerCount = 0 }) {
+export const LiveStatus = memo(function LiveStatusContent({
+  matchId,
+  startedAt,
+  minViewerCount = 0,
+}) {
   const { t } = useTranslation();
   const { formatNumber } = useFormat();
   const elapsedTime = formatElapsedTime(useCurrentTime(SECOND_MS) - startedAt);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column, Key, Row } from '../../../components';
@@ -6,7 +7,7 @@ import { useStageLayout } from '../hooks/useStageLayout';
 
 const VARIANTS = { A: 'accent', B: 'inverse' };
 
-export function PointKeys({ teamNames, onPoint }) {
+export const PointKeys = memo(function PointKeysContent({ teamNames, onPoint }) {
   const { t } = useTranslation();
   const { isLandscape, isCompact } = useStageLayout();
   const keys = Object.entries(VARIANTS).map(([team, variant]) => (
@@ -24,7 +25,7 @@ export function PointKeys({ teamNames, onPoint }) {
   ) : (
     <Row gap={spacing.md}>{keys}</Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   column: { flex: 1, maxHeight: 176 },

@@ -1,4 +1,5 @@
 import { addPoint, endBroadcast, undoPoint } from '@rebond/functions/domain/live/broadcast';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDialog, useToast } from '../../../components';
 import { useServices } from '../../../services/ServicesProvider';
@@ -11,13 +12,20 @@ export function useScoreControls({ broadcastId }) {
   const { confirm } = useDialog();
   const { showError } = useToast();
   const { updateBroadcast } = useBroadcasts();
-  const applyChange = (getNext) => updateBroadcast(broadcastId, getNext).catch(showError);
-
-  return {
-    scorePoint(team) {
+  const applyChange = useCallback(
+    (getNext) => updateBroadcast(broadcastId, getNext).catch(showError),
+    [broadcastId, showError, updateBroadcast],
+  );
+  const scorePoint = useCallback(
+    (team) => {
       applyChange((broadcast) => addPoint(broadcast, team));
       haptics.play('impact');
     },
+    [applyChange, haptics],
+  );
+
+  return {
+    scorePoint,
     undoLastPoint() {
       applyChange(undoPoint);
       haptics.play('selection');

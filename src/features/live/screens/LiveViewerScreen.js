@@ -6,8 +6,17 @@ import { SessionSummary } from '../components/SessionSummary';
 import { UnavailableStage } from '../components/UnavailableStage';
 import { useSessionQuery } from '../hooks/useSessionQuery';
 
+/** While a session is live, a point renders only the components that read the score. */
+function omitLiveScore(session) {
+  if (session?.state !== 'live') {
+    return session;
+  }
+  const { pointLog, revision, scoreA, scoreB, currentSet, setScores, ...fields } = session;
+  return fields;
+}
+
 export function LiveViewerScreen() {
-  const query = useSessionQuery(useRoute().params?.matchId);
+  const query = useSessionQuery(useRoute().params?.matchId, omitLiveScore);
   const { hiddenUserIds, isLoaded } = useRelations();
   const session = query.data;
 
