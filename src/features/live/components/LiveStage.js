@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column, CourtIllustration, FocusedStatusBar, Row } from '../../../components';
 import { createStyles, GUTTER, spacing, ThemeProvider, useTheme } from '../../../theme';
