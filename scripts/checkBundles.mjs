@@ -42,7 +42,7 @@ async function checkBundle(platform) {
   const bytecodePath = `${OUTPUT_DIRECTORY}/${platform}.hbc`;
   await runCommand`expo export:embed --platform ${platform} --dev false --minify false
     --entry-file index.js --bundle-output ${bundlePath} --sourcemap-output ${bundlePath}.map
-    --max-workers 2`;
+    --max-workers 1`;
 
   const sourceMap = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
   const developmentSources = findDevelopmentSources(sourceMap, process.cwd());
@@ -64,7 +64,7 @@ async function checkBundle(platform) {
 
 mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
 mkdirSync(CACHE_DIRECTORY, { recursive: true });
-// hermesc uses one core, so both platforms build at once.
+// A build uses one core, so both platforms build at once.
 await Promise.all(
   ['android', 'ios'].map((platform) =>
     checkBundle(platform).catch((error) => {

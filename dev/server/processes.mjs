@@ -15,6 +15,8 @@ const COMMON_OPTIONS = {
     EXPO_NO_TELEMETRY: '1',
     EXPO_UNSTABLE_HEADLESS: '1',
     FUNCTIONS_DISCOVERY_TIMEOUT: '120',
+    // A larger young generation spares Babel, Jest and ESLint most of their garbage collections.
+    NODE_OPTIONS: `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ''}`,
   },
 };
 

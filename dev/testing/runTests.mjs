@@ -4,6 +4,9 @@ import { findChromium } from '../server/prerequisites.mjs';
 import { runMain, runProcess } from '../server/processes.mjs';
 import { startTestStack, TEST_DATA_STEPS } from './testStack.mjs';
 
+// More workers would only queue at the Firestore emulator.
+const EMULATOR_WORKER_COUNT = 3;
+
 async function runStep(title, run) {
   console.log(`\n=== ${title}`);
   const startTime = Date.now();
@@ -11,8 +14,8 @@ async function runStep(title, run) {
   console.log(`=== ${title}: passed in ${Math.round((Date.now() - startTime) / 1000)} s`);
 }
 
-const runJest = (...projectNames) =>
-  runProcess('jest', ['--ci', '--maxWorkers=100%', '--selectProjects', ...projectNames]);
+const runJest = (maxWorkers, ...projectNames) =>
+  runProcess('jest', ['--ci', `--maxWorkers=${maxWorkers}`, '--selectProjects', ...projectNames]);
 
 /** The script gets only the processor time that the tests leave, so it delays none of them. */
 function runLowPriorityScript(path) {
@@ -31,9 +34,9 @@ async function runStaticChecks() {
 }
 
 async function runTestLayers() {
-  await runStep('Unit and component tests', () => runJest('unit', 'app'));
+  await runStep('Unit and component tests', () => runJest('100%', 'unit', 'app'));
   await runStep('Emulators and preview', () => startTestStack(TEST_DATA_STEPS));
-  await runStep('Rules and functions tests', () => runJest('emulator'));
+  await runStep('Rules and functions tests', () => runJest(EMULATOR_WORKER_COUNT, 'emulator'));
   await runStep('End-to-end tests', () => runProcess('playwright', ['test', '--project=e2e']));
 }
 

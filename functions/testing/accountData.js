@@ -1,5 +1,6 @@
 import { importAuthUsers } from '../../dev/importAuthUsers.mjs';
 import { createEntry, getEntryPath } from '../domain/schedule/entries.js';
+import { setMediaBaseUrl } from '../src/feed/mediaBaseUrl.js';
 import { createClub } from './clubs.js';
 import { writeDocument } from './emulator.js';
 import { createLiveSession } from './liveSessions.js';
@@ -13,7 +14,8 @@ import { createTournament } from './tournaments.js';
 const UNVALIDATED_STATES = ['invited', 'ready', 'in_progress', 'pending_validation', 'disputed'];
 const FILE_NAMES = ['avatar', 'post', 'story', 'news', 'photo', 'logo', 'cover'];
 
-const getMediaUrl = (userId, fileName) => `https://media.example.com/${userId}/${fileName}`;
+const MEDIA_BASE_URL = 'https://media.example.com';
+const getMediaUrl = (userId, fileName) => `${MEDIA_BASE_URL}/${userId}/${fileName}`;
 export const listMediaUrls = (userId) => FILE_NAMES.map((name) => getMediaUrl(userId, name));
 
 async function addMatches(context, player, [friend, ...opponents]) {
@@ -111,6 +113,7 @@ async function addRelations(context, player, { friend, blocked, blocker }) {
 export async function createPlayerWithAllData(context) {
   const player = await createPlayer({ displayName: 'Zéphyrine Quillévéré' }, context);
   const [friend, blocked, blocker, ...opponents] = await createPlayers(5, {}, context);
+  await setMediaBaseUrl(context, MEDIA_BASE_URL);
   const avatarUrl = getMediaUrl(player.id, 'avatar');
   await writeDocument(`users/${player.id}`, { avatarUrl }, context);
   await importAuthUsers(context.auth, [player]);

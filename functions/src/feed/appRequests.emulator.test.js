@@ -44,8 +44,10 @@ async function readFeedPages(authorChunks) {
 
 test.each([1, 31, 300])('the feed is complete and ordered with %i follows', async (followCount) => {
   const followedUserIds = Array.from({ length: followCount }, () => createId('author'));
-  // One author fills more than a page, and each creation time is shared across a page boundary.
-  const uploaderIds = [...followedUserIds, player.id, ...Array(45).fill(followedUserIds.at(-1))];
+  // Every query of 30 authors has posts, one author fills more than a page, and each creation time
+  // is shared across a page boundary.
+  const activeUserIds = followedUserIds.filter((_userId, index) => index % 10 === 0);
+  const uploaderIds = [...activeUserIds, player.id, ...Array(45).fill(followedUserIds.at(-1))];
   const idPrefix = createId('post');
   const posts = await createPosts(
     uploaderIds.map((uploaderId, index) => ({
