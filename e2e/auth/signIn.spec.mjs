@@ -40,7 +40,8 @@ test('the session survives a restart', async ({ openApp }) => {
 test('a restart opens the cached Home while the session is being verified', async ({ openApp }) => {
   const app = await openApp(await createPlayer());
   await app.expectText('Follow players or clubs');
-  await app.waitForStoredText('hiddenUserIds');
+  // Of the stored values, only the player's own document has this field.
+  await app.waitForStoredText('"followerCount"');
   // The request stays unanswered, as on a weak network.
   await app.page.route(/accounts:lookup/, () => {});
   await app.restart();
