@@ -1,16 +1,11 @@
 // The `startLiveSession` command creates a session. Its host then writes it directly.
 match /liveSessions/{matchId} {
-  // Every write names its broadcast, so a phone that another one has replaced is refused.
-  function isCurrentBroadcast() {
-    return isActiveOwner(resource.data.hostId) && isUnchanged('broadcastId');
-  }
-
   function isLiveOrTimedOut() {
     return resource.data.state == 'live' || resource.data.endReason == 'timeout';
   }
 
   function isGameCount(value) {
-    return value is int && isNumberBetween(value, 0, 7);
+    return value is int && value >= 0 && value <= 7;
   }
 
   function isSetOrAbsent(sets, index) {
@@ -19,18 +14,20 @@ match /liveSessions/{matchId} {
     );
   }
 
+  function isSetList(sets) {
+    return sets is list && sets.size() <= 3
+      && isSetOrAbsent(sets, 0) && isSetOrAbsent(sets, 1) && isSetOrAbsent(sets, 2);
+  }
+
   // A delayed write has an older revision, and a replay changes no point.
   function isValidScore(session) {
     return session.revision is int
       && (session.revision > resource.data.revision
         || (isUnchanged('revision') && isUnchanged('pointLog')))
-      && isText(session.pointLog, 0, 1000) && session.pointLog.matches('[AB]*')
+      && session.pointLog.size() <= 1000 && session.pointLog.matches('[AB]*')
       && isGameCount(session.scoreA) && isGameCount(session.scoreB)
       && session.currentSet in [1, 2, 3]
-      && session.setScores is list && session.setScores.size() <= 3
-      && isSetOrAbsent(session.setScores, 0)
-      && isSetOrAbsent(session.setScores, 1)
-      && isSetOrAbsent(session.setScores, 2);
+      && (isUnchanged('setScores') || isSetList(session.setScores));
   }
 
   function isEndedByHost(session) {
@@ -57,7 +54,8 @@ match /liveSessions/{matchId} {
   }
 
   allow read: if isSignedIn();
-  allow update: if isCurrentBroadcast() && isLiveOrTimedOut()
+  // Every write names its `broadcastId`, which cannot change, so a replaced phone is refused.
+  allow update: if isActiveOwner(resource.data.hostId) && isLiveOrTimedOut()
     && (isScoreUpdate(request.resource.data) || isHeartbeat(request.resource.data));
 
   match /counters/viewers {

@@ -6,7 +6,13 @@ function createMessage(key, values) {
   return { key, values };
 }
 
-export const idSchema = string().matches(/^[A-Za-z0-9][\w-]{0,127}$/, 'validation.invalid');
+const ID_PATTERN = /^[A-Za-z0-9][\w-]{0,127}$/;
+
+export const idSchema = string().matches(ID_PATTERN, 'validation.invalid');
+
+export function isValidId(value) {
+  return typeof value === 'string' && ID_PATTERN.test(value);
+}
 
 export const regionSchema = string()
   .required('validation.required')

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { memo, useEffect } from 'react';
 import { View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -12,7 +12,7 @@ import { Icon } from '../layout/Icon';
 import { Text } from '../layout/Text';
 import { TONES } from './tones';
 
-export function Badge({ label, tone = 'neutral', icon, style }) {
+export const Badge = memo(function BadgeContent({ label, tone = 'neutral', icon, style }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const { fill, content } = TONES[tone];
@@ -28,7 +28,7 @@ export function Badge({ label, tone = 'neutral', icon, style }) {
       </View>
     </View>
   );
-}
+});
 
 function PulsingDot() {
   const styles = useStyles();

@@ -1,7 +1,8 @@
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons';
+import { memo } from 'react';
 import { useTheme } from '../../theme';
 
-export function Icon({ name, size = 22, color = 'text', style }) {
+export const Icon = memo(function IconContent({ name, size = 22, color = 'text', style }) {
   const { colors } = useTheme();
   // The explicit box prevents a layout shift while the icon font loads.
   const box = { width: size, height: size, lineHeight: size };
@@ -14,4 +15,4 @@ export function Icon({ name, size = 22, color = 'text', style }) {
       style={[box, style]}
     />
   );
-}
+});

@@ -1,7 +1,14 @@
+import { memo } from 'react';
 import { Text as NativeText, StyleSheet } from 'react-native';
 import { MAX_FONT_SCALE, textVariants, useTheme } from '../../theme';
 
-export function Text({ variant = 'body', color = 'text', align, style, ...textProps }) {
+export const Text = memo(function TextContent({
+  variant = 'body',
+  color = 'text',
+  align,
+  style,
+  ...textProps
+}) {
   const { colors } = useTheme();
   return (
     <NativeText
@@ -15,6 +22,6 @@ export function Text({ variant = 'body', color = 'text', align, style, ...textPr
       {...textProps}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({ text: { flexShrink: 1 } });

@@ -1,5 +1,5 @@
 import { clubSearchQuery, nearbyClubsQuery } from '@rebond/functions/domain/queries/clubs';
-import { idSchema } from '@rebond/functions/domain/schemas';
+import { isValidId } from '@rebond/functions/domain/schemas';
 import { callCommand } from '../../../api/callCommand';
 import { fetchNearestPage } from '../../../api/fetchNearestPage';
 import { fetchDocument, fetchDocuments, updateDocument } from '../../../api/firestore';
@@ -7,7 +7,7 @@ import { searchByName } from '../../../api/searchByName';
 
 /** Resolves null for a missing club, and for the malformed id of a link. */
 export async function fetchClub(firebase, clubId) {
-  return idSchema.isValidSync(clubId) ? fetchDocument(firebase, `clubs/${clubId}`) : null;
+  return isValidId(clubId) ? fetchDocument(firebase, `clubs/${clubId}`) : null;
 }
 
 /** An empty `queryText` lists the clubs of `region`. */

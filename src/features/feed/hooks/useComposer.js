@@ -4,7 +4,7 @@ import {
   POST_KINDS,
   postContentSchema,
 } from '@rebond/functions/domain/feed/posts';
-import { idSchema } from '@rebond/functions/domain/schemas';
+import { isValidId } from '@rebond/functions/domain/schemas';
 import { useIsMutating } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
@@ -15,7 +15,7 @@ import { useServices } from '../../../services/ServicesProvider';
 import { feedKeys } from './feedKeys';
 import { useDrafts } from './useDrafts';
 
-const getValidId = (id) => (id && idSchema.isValidSync(id) ? id : null);
+const getValidId = (id) => (isValidId(id) ? id : null);
 
 /** The composer's form. `params` are its route's, and `capturedFile` comes from the camera. */
 export function useComposer(params) {

@@ -1,5 +1,5 @@
 import { formatSets } from '@rebond/functions/domain/matches/sets';
-import { useEffect } from 'react';
+import { memo, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { IconCircle, Text } from '../../../components';
@@ -9,7 +9,7 @@ const ICONS = { game: 'tennis', break: 'lightning-bolt', set: 'star', match: 'tr
 const ENTRY_OFFSET = -48;
 
 /** A completed game, set or match. It springs in when it mounts. */
-export function EventCard({ event, teamNames }) {
+export const EventCard = memo(function EventCardContent({ event, teamNames }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { kind, team, games } = event;
@@ -31,7 +31,7 @@ export function EventCard({ event, teamNames }) {
       </Text>
     </Animated.View>
   );
-}
+});
 
 const useStyles = createStyles((colors) => ({
   card: {

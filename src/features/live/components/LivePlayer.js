@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { getSessionScore } from '@rebond/functions/domain/live/session';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -12,7 +11,7 @@ import { SafetyMenu } from '../../safety/components/SafetyMenu';
 import { useKeepAwake } from '../hooks/useKeepAwake';
 import { useLiveStream } from '../hooks/useLiveStream';
 import { usePresence } from '../hooks/usePresence';
-import { useSessionQuery } from '../hooks/useSessionQuery';
+import { useSessionScore } from '../hooks/useSessionScore';
 import { useStageLayout } from '../hooks/useStageLayout';
 import { useTeamNames } from '../hooks/useTeamNames';
 import { CloseButton } from './CloseButton';
@@ -75,13 +74,11 @@ function SessionMenu({ matchId, hostId }) {
 }
 
 function ViewerOverlay({ matchId, ...overlayProps }) {
-  const { data: session } = useSessionQuery(matchId);
-  return <ScoreOverlay score={getSessionScore(session)} {...overlayProps} />;
+  return <ScoreOverlay score={useSessionScore(matchId)} {...overlayProps} />;
 }
 
 function ViewerScoreboard({ matchId, teamNames }) {
-  const { data: session } = useSessionQuery(matchId);
-  return <LargeScore score={getSessionScore(session)} teamNames={teamNames} />;
+  return <LargeScore score={useSessionScore(matchId)} teamNames={teamNames} />;
 }
 
 /** A viewer's screen while `session` is live. The score does not depend on the video. */

@@ -1,20 +1,28 @@
+import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../components';
 import { EventCard } from './EventCard';
 import { ScoreRibbon } from './ScoreRibbon';
 
-/** The ribbon under the last `eventCount` events, or under the event of the last point alone. */
-export function ScoreOverlay({ score, teamNames, eventCount }) {
-  const { t } = useTranslation();
+const EventCards = memo(function EventCardsContent({ score, teamNames, eventCount }) {
   const events = eventCount
     ? score.events.slice(-eventCount)
     : score.events.filter(({ pointCount }) => pointCount === score.pointCount && !score.situation);
 
+  return events.map((event) => (
+    <EventCard key={event.pointCount} event={event} teamNames={teamNames} />
+  ));
+});
+
+/** The ribbon under the last `eventCount` events, or under the event of the last point alone. */
+export function ScoreOverlay({ score, teamNames, eventCount }) {
+  const { t } = useTranslation();
+  // The score does not wait for a new card to mount.
+  const deferredScore = useDeferredValue(score);
+
   return (
     <>
-      {events.map((event) => (
-        <EventCard key={event.pointCount} event={event} teamNames={teamNames} />
-      ))}
+      <EventCards score={deferredScore} teamNames={teamNames} eventCount={eventCount} />
       {Boolean(score.situation) && (
         <Badge tone="solid" label={t(`live.situations.${score.situation}`)} />
       )}

@@ -1,28 +1,36 @@
 import { getSetWinner } from '@rebond/functions/domain/score';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, Row, Text } from '../../../components';
 import { createStyles, radii, spacing } from '../../../theme';
 
-function TeamRow({ team, teamName, score }) {
+const TeamRow = memo(function TeamRowContent({
+  team,
+  teamName,
+  setScores,
+  games,
+  points,
+  isServing,
+  winner,
+}) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { setScores, games, points, servingTeam, winner } = score;
   const side = team.toLowerCase();
-  const pointLabel = points[side] === 'AD' ? t('live.score.advantage') : points[side];
+  const pointLabel = points === 'AD' ? t('live.score.advantage') : points;
   const labelParts = [
     teamName,
-    servingTeam === team && t('live.score.serving'),
+    isServing && t('live.score.serving'),
     winner === team && t('matches.winners'),
     setScores.length > 0 &&
       t('live.score.sets', { sets: setScores.map((set) => set[side]).join(' ') }),
-    !winner && t('live.score.current', { games: games[side], points: pointLabel }),
+    !winner && t('live.score.current', { games, points: pointLabel }),
   ];
 
   return (
     <Row accessible role="group" aria-label={labelParts.filter(Boolean).join(', ')}>
       <View style={styles.marker}>
-        {servingTeam === team && <Icon name="tennis-ball" size={16} color="accent" />}
+        {isServing && <Icon name="tennis-ball" size={16} color="accent" />}
         {winner === team && <Icon name="trophy" size={16} color="accent" />}
       </View>
       <Text variant="bodyStrong" color="onMedia" numberOfLines={1} style={styles.name}>
@@ -42,7 +50,7 @@ function TeamRow({ team, teamName, score }) {
       {!winner && (
         <>
           <Text variant="heading" color="onMedia" align="center" style={styles.games}>
-            {games[side]}
+            {games}
           </Text>
           <View style={styles.points}>
             <Text variant="heading" color="onAccent" align="center">
@@ -53,7 +61,7 @@ function TeamRow({ team, teamName, score }) {
       )}
     </Row>
   );
-}
+});
 
 /** The two team rows of a live score. It stays dark in both themes. */
 export function ScoreRibbon({ score, teamNames }) {
@@ -62,8 +70,18 @@ export function ScoreRibbon({ score, teamNames }) {
     <View style={styles.ribbon}>
       <View style={styles.stripe} />
       <View style={styles.rows}>
-        <TeamRow team="A" teamName={teamNames.A} score={score} />
-        <TeamRow team="B" teamName={teamNames.B} score={score} />
+        {Object.entries(teamNames).map(([team, teamName]) => (
+          <TeamRow
+            key={team}
+            team={team}
+            teamName={teamName}
+            setScores={score.setScores}
+            games={score.games[team.toLowerCase()]}
+            points={score.points[team.toLowerCase()]}
+            isServing={score.servingTeam === team}
+            winner={score.winner}
+          />
+        ))}
       </View>
     </View>
   );

@@ -1,4 +1,4 @@
-import { idSchema } from '@rebond/functions/domain/schemas';
+import { isValidId } from '@rebond/functions/domain/schemas';
 import { useQuery } from '@tanstack/react-query';
 import { useAccount } from '../../../api/AccountProvider';
 import { createLiveQueryOptions } from '../../../api/liveQueries';
@@ -11,15 +11,15 @@ import { liveKeys } from './liveKeys';
  */
 export function useSessionQuery(matchId, select) {
   const { firebase } = useAccount();
-  const isValidId = idSchema.required().isValidSync(matchId);
+  const hasValidId = isValidId(matchId);
   const query = useQuery(
     createLiveQueryOptions({
       queryKey: liveKeys.session(matchId),
       watch: watchSession(firebase, matchId),
-      enabled: isValidId,
+      enabled: hasValidId,
       select,
       meta: { isTransient: true },
     }),
   );
-  return isValidId ? query : { data: null };
+  return hasValidId ? query : { data: null };
 }

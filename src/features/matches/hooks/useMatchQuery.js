@@ -1,4 +1,4 @@
-import { idSchema } from '@rebond/functions/domain/schemas';
+import { isValidId } from '@rebond/functions/domain/schemas';
 import { useQuery } from '@tanstack/react-query';
 import { useAccount } from '../../../api/AccountProvider';
 import { getErrorReason } from '../../../api/errors';
@@ -12,14 +12,14 @@ import { matchKeys } from './matchKeys';
  */
 export function useMatchQuery(matchId) {
   const { firebase } = useAccount();
-  const isValidId = idSchema.required().isValidSync(matchId);
+  const hasValidId = isValidId(matchId);
   const query = useQuery(
     createLiveQueryOptions({
       queryKey: matchKeys.detail(matchId),
       watch: watchMatch(firebase, matchId),
-      enabled: isValidId,
+      enabled: hasValidId,
     }),
   );
   const isRefused = query.error && getErrorReason(query.error) === 'forbidden';
-  return isValidId && !isRefused ? query : { ...query, data: null, error: null };
+  return hasValidId && !isRefused ? query : { ...query, data: null, error: null };
 }

@@ -1,7 +1,7 @@
 import { useRoute } from '@react-navigation/native';
 import { getSlotsLedBy, getTeam } from '@rebond/functions/domain/matches/lineup';
 import { isActionAllowed } from '@rebond/functions/domain/matches/stateMachine';
-import { idSchema } from '@rebond/functions/domain/schemas';
+import { isValidId } from '@rebond/functions/domain/schemas';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../../api/AccountProvider';
 import { useCurrentTime } from '../../../utils/useCurrentTime';
@@ -70,7 +70,7 @@ export function MatchEditorScreen() {
   if (rematchOfId) {
     return <RematchForm matchId={rematchOfId} />;
   }
-  const hasInvitee = inviteeId !== userId && idSchema.required().isValidSync(inviteeId);
+  const hasInvitee = inviteeId !== userId && isValidId(inviteeId);
   const invitedId = hasInvitee ? inviteeId : '';
   const slots = isOpponent ? [userId, '', invitedId, ''] : [userId, invitedId, '', ''];
   return <NewMatchForm title={t('matches.editor.title')} slots={slots} isPlayed={isPlayed} />;

@@ -1,4 +1,4 @@
-import { idSchema } from '@rebond/functions/domain/schemas';
+import { isValidId } from '@rebond/functions/domain/schemas';
 import { useQuery } from '@tanstack/react-query';
 import { useAccount } from '../../../api/AccountProvider';
 import { useCurrentPlayer } from '../../players/hooks/useCurrentPlayer';
@@ -9,15 +9,15 @@ export function useProfileQuery(userId) {
   const { firebase } = useAccount();
   const currentPlayer = useCurrentPlayer();
   const isOwnId = userId === currentPlayer.id;
-  const isValidId = idSchema.required().isValidSync(userId);
+  const hasValidId = isValidId(userId);
   const query = useQuery({
     ...createUserQueryOptions(firebase, userId),
-    enabled: isValidId && !isOwnId,
+    enabled: hasValidId && !isOwnId,
     refetchOnMount: 'always',
   });
 
   if (isOwnId) {
     return { data: currentPlayer };
   }
-  return isValidId ? query : { data: null };
+  return hasValidId ? query : { data: null };
 }

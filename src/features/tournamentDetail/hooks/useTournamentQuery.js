@@ -1,4 +1,4 @@
-import { idSchema } from '@rebond/functions/domain/schemas';
+import { isValidId } from '@rebond/functions/domain/schemas';
 import { useQuery } from '@tanstack/react-query';
 import { useAccount } from '../../../api/AccountProvider';
 import { createLiveQueryOptions } from '../../../api/liveQueries';
@@ -10,15 +10,15 @@ export const getTournamentKey = (tournamentId) => ['tournament', tournamentId];
 /** Follows one tournament. `data` is null when it is removed or `tournamentId` is malformed. */
 export function useTournamentDocumentQuery(tournamentId) {
   const { firebase } = useAccount();
-  const isValidId = idSchema.required().isValidSync(tournamentId);
+  const hasValidId = isValidId(tournamentId);
   const query = useQuery(
     createLiveQueryOptions({
       queryKey: getTournamentKey(tournamentId),
       watch: watchTournament(firebase, tournamentId),
-      enabled: isValidId,
+      enabled: hasValidId,
     }),
   );
-  return isValidId ? query : { ...query, data: null };
+  return hasValidId ? query : { ...query, data: null };
 }
 
 /**
