@@ -39,28 +39,49 @@ function selectStoredQueries(queries, queryCache) {
     });
 }
 
+const isTransient = (query) => Boolean(query.meta?.isTransient);
+
+/** react-query saves after any event. A live point would then rewrite the whole stored cache. */
+function skipUnchangedSaves(persister, queryCache) {
+  let hasChanges = false;
+  queryCache.subscribe(({ type, query }) => {
+    hasChanges ||= (type === 'updated' || type === 'removed') && !isTransient(query);
+  });
+  return {
+    ...persister,
+    async persistClient(client) {
+      if (hasChanges) {
+        hasChanges = false;
+        await persister.persistClient(client);
+      }
+    },
+  };
+}
+
 /** Stores every query that has data, except those with `meta: { isTransient: true }`. */
 export function createPersistOptions(accountStorage, queryClient) {
+  const queryCache = queryClient.getQueryCache();
+  const persister = createAsyncStoragePersister({
+    key: CACHE_STORAGE_NAME,
+    storage: {
+      getItem: accountStorage.read,
+      setItem: accountStorage.write,
+      removeItem: accountStorage.remove,
+    },
+    serialize: (client) => ({
+      ...client,
+      clientState: {
+        mutations: [],
+        queries: selectStoredQueries(client.clientState.queries, queryCache),
+      },
+    }),
+    deserialize: (client) => client,
+  });
   return {
     maxAge: 60 * DAY_MS,
-    persister: createAsyncStoragePersister({
-      key: CACHE_STORAGE_NAME,
-      storage: {
-        getItem: accountStorage.read,
-        setItem: accountStorage.write,
-        removeItem: accountStorage.remove,
-      },
-      serialize: (client) => ({
-        ...client,
-        clientState: {
-          mutations: [],
-          queries: selectStoredQueries(client.clientState.queries, queryClient.getQueryCache()),
-        },
-      }),
-      deserialize: (client) => client,
-    }),
+    persister: skipUnchangedSaves(persister, queryCache),
     dehydrateOptions: {
-      shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && !meta?.isTransient,
+      shouldDehydrateQuery: (query) => query.state.data !== undefined && !isTransient(query),
       shouldDehydrateMutation: () => false,
       serializeData: keepFirstPages,
     },

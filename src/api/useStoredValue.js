@@ -5,11 +5,12 @@ import { useAccount } from './AccountProvider';
 /**
  * State that the account keeps on this phone, shared by every component that uses `name`.
  * `definition` is a constant `{ name, schema, defaultValue }`.
+ * While `subscribed` is false, a change does not render the caller.
  * `updateValue(previous => next)` resolves once the value is stored.
  * `watchValue(select, listener)` passes `select(value)` now and at each change, before any render,
  * and returns the function that stops.
  */
-export function useStoredValue(definition) {
+export function useStoredValue(definition, { subscribed } = {}) {
   const { accountStorage } = useAccount();
   const queryClient = useQueryClient();
   const { name, schema, defaultValue } = definition;
@@ -24,7 +25,7 @@ export function useStoredValue(definition) {
     }),
     [accountStorage, name, schema, defaultValue],
   );
-  const { data = defaultValue, isPending } = useQuery(options);
+  const { data = defaultValue, isPending } = useQuery({ ...options, subscribed });
 
   const updateValue = useCallback(
     async (getNextValue) => {

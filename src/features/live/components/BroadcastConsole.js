@@ -1,5 +1,4 @@
-import { canAddPoint } from '@rebond/functions/domain/live/broadcast';
-import { getSessionScore } from '@rebond/functions/domain/live/session';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useIsOnline } from '../../../api/useIsOnline';
@@ -18,18 +17,26 @@ import { PointKeys } from './PointKeys';
 import { ScoreOverlay } from './ScoreOverlay';
 import { StageNotice } from './StageNotice';
 
-/** The host's screen while live. It draws the phone's copy of the score, so keys answer at once. */
-export function BroadcastConsole({ broadcast, camera }) {
+/** The host's screen while live. A point leaves its props unchanged. */
+export const BroadcastConsole = memo(function BroadcastConsoleContent({
+  matchId,
+  broadcastId,
+  channelName,
+  startedAt,
+  teamA,
+  teamB,
+  canScore,
+  canUndo,
+  camera,
+}) {
   const { t } = useTranslation();
   const styles = useStyles();
   const isOnline = useIsOnline();
-  const teamNames = useTeamNames(broadcast);
-  const { scorePoint, undoLastPoint, confirmEnd } = useScoreControls(broadcast);
-  const { channelName, matchId, startedAt, pointLog } = broadcast;
+  const teamNames = useTeamNames({ teamA, teamB });
+  const { scorePoint, undoLastPoint, confirmEnd } = useScoreControls(broadcastId);
   const { VideoView, isReconnecting } = useLiveStream('publish', channelName, camera.hasVideo);
-  useHeartbeat(broadcast, camera.hasVideo);
+  useHeartbeat({ matchId, broadcastId }, camera.hasVideo);
   useKeepAwake();
-  const score = getSessionScore(broadcast);
 
   return (
     <LiveStage
@@ -48,10 +55,10 @@ export function BroadcastConsole({ broadcast, camera }) {
           <StageNotice icon="wifi-off" message={t('live.broadcaster.offline')} />
         )
       }
-      overlay={<ScoreOverlay score={score} teamNames={teamNames} />}
+      overlay={<ScoreOverlay teamNames={teamNames} />}
       controls={
         <>
-          {canAddPoint(broadcast) ? (
+          {canScore ? (
             <PointKeys teamNames={teamNames} onPoint={scorePoint} />
           ) : (
             <Button icon="flag-checkered" label={t('live.end.confirm')} onPress={confirmEnd} />
@@ -60,17 +67,17 @@ export function BroadcastConsole({ broadcast, camera }) {
             variant="dashed"
             icon="undo"
             label={t('live.broadcaster.undo')}
-            disabled={pointLog === ''}
+            disabled={!canUndo}
             onPress={undoLastPoint}
             style={styles.undo}
           />
         </>
       }
     >
-      {!VideoView && <LargeScore score={score} teamNames={teamNames} />}
+      {!VideoView && <LargeScore teamNames={teamNames} />}
     </LiveStage>
   );
-}
+});
 
 const useStyles = createStyles((colors) => ({
   undo: { minHeight: MIN_TOUCH_SIZE, backgroundColor: colors.mediaOverlay },

@@ -1,5 +1,8 @@
+import { canAddPoint } from '@rebond/functions/domain/live/broadcast';
+import { getSessionScore } from '@rebond/functions/domain/live/session';
 import { memo } from 'react';
 import { useBroadcastCamera } from '../hooks/useBroadcastCamera';
+import { LiveScoreContext } from '../hooks/useLiveScore';
 import { BroadcastConsole } from './BroadcastConsole';
 import { BroadcastSetup } from './BroadcastSetup';
 
@@ -8,7 +11,22 @@ export const Broadcaster = memo(function BroadcasterContent({ broadcast, match, 
   const camera = useBroadcastCamera();
 
   if (broadcast?.status === 'live') {
-    return <BroadcastConsole broadcast={broadcast} camera={camera} />;
+    // The score comes from the phone's copy, so the keys answer at once.
+    return (
+      <LiveScoreContext value={getSessionScore(broadcast)}>
+        <BroadcastConsole
+          matchId={broadcast.matchId}
+          broadcastId={broadcast.broadcastId}
+          channelName={broadcast.channelName}
+          startedAt={broadcast.startedAt}
+          teamA={broadcast.teamA}
+          teamB={broadcast.teamB}
+          canScore={canAddPoint(broadcast)}
+          canUndo={broadcast.pointLog !== ''}
+          camera={camera}
+        />
+      </LiveScoreContext>
+    );
   }
   return (
     <BroadcastSetup

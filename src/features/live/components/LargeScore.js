@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge, Column, Row, Text } from '../../../components';
 import { createStyles, radii, spacing } from '../../../theme';
+import { useLiveScore } from '../hooks/useLiveScore';
 import { useStageLayout } from '../hooks/useStageLayout';
 import { StageMessage } from './StageMessage';
 
@@ -27,10 +28,11 @@ const PointsTile = memo(function PointsTileContent({ points, teamName, isCompact
 });
 
 /** Takes the place of the video. Screen readers skip its points, which the ribbon also has. */
-export function LargeScore({ score, teamNames }) {
+export function LargeScore({ teamNames }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { isCompact } = useStageLayout();
+  const score = useLiveScore();
 
   if (score.winner) {
     const message = t('live.summary.won.message', { team: teamNames[score.winner] });

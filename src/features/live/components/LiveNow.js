@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Column } from '../../../components';
@@ -12,7 +13,7 @@ const COLLAPSED_CARD_COUNT = 2;
 export function LiveNow() {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
-  const { broadcasts } = useBroadcasts();
+  const { broadcasts } = useBroadcasts({ subscribed: useIsFocused() });
   const sessions = [
     ...broadcasts.filter(({ status }) => status === 'live'),
     ...useFollowedSessions(),

@@ -11,7 +11,6 @@ import { SafetyMenu } from '../../safety/components/SafetyMenu';
 import { useKeepAwake } from '../hooks/useKeepAwake';
 import { useLiveStream } from '../hooks/useLiveStream';
 import { usePresence } from '../hooks/usePresence';
-import { useSessionScore } from '../hooks/useSessionScore';
 import { useStageLayout } from '../hooks/useStageLayout';
 import { useTeamNames } from '../hooks/useTeamNames';
 import { CloseButton } from './CloseButton';
@@ -73,14 +72,6 @@ function SessionMenu({ matchId, hostId }) {
   );
 }
 
-function ViewerOverlay({ matchId, ...overlayProps }) {
-  return <ScoreOverlay score={useSessionScore(matchId)} {...overlayProps} />;
-}
-
-function ViewerScoreboard({ matchId, teamNames }) {
-  return <LargeScore score={useSessionScore(matchId)} teamNames={teamNames} />;
-}
-
 /** A viewer's screen while `session` is live. The score does not depend on the video. */
 export function LivePlayer({ session }) {
   const { t } = useTranslation();
@@ -115,15 +106,9 @@ export function LivePlayer({ session }) {
           )}
         </>
       }
-      overlay={
-        <ViewerOverlay
-          matchId={matchId}
-          teamNames={teamNames}
-          eventCount={isCompact ? 0 : EVENT_COUNT}
-        />
-      }
+      overlay={<ScoreOverlay teamNames={teamNames} eventCount={isCompact ? 0 : EVENT_COUNT} />}
     >
-      {!VideoView && <ViewerScoreboard matchId={matchId} teamNames={teamNames} />}
+      {!VideoView && <LargeScore teamNames={teamNames} />}
     </LiveStage>
   );
 }

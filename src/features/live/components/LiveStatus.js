@@ -1,5 +1,4 @@
 import { SECOND_MS } from '@rebond/functions/domain/time';
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge, Row } from '../../../components';
@@ -19,11 +18,7 @@ function formatElapsedTime(durationMs) {
 }
 
 /** The elapsed time and the viewer count. A viewer sets `minViewerCount` to count themselves. */
-export const LiveStatus = memo(function LiveStatusContent({
-  matchId,
-  startedAt,
-  minViewerCount = 0,
-}) {
+export function LiveStatus({ matchId, startedAt, minViewerCount = 0 }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormat();
   const elapsedTime = formatElapsedTime(useCurrentTime(SECOND_MS) - startedAt);
@@ -37,6 +32,6 @@ export const LiveStatus = memo(function LiveStatusContent({
       </View>
     </Row>
   );
-});
+}
 
 const styles = StyleSheet.create({ status: { flex: 1 } });

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { canStartSession, getProposedSets } from '@rebond/functions/domain/live/session';
 import { formatSets } from '@rebond/functions/domain/matches/sets';
 import { useTranslation } from 'react-i18next';
@@ -39,8 +39,12 @@ export function MatchLiveCard({ match }) {
   const navigation = useNavigation();
   const { userId } = useAccount();
   const { hiddenUserIds } = useRelations();
-  const broadcast = useBroadcasts().findBroadcast(match.id);
-  const { data: serverSession } = useSessionQuery(match.wasBroadcast ? match.id : null);
+  // Behind a live screen, this card would otherwise render at each point.
+  const subscribed = useIsFocused();
+  const broadcast = useBroadcasts({ subscribed }).findBroadcast(match.id);
+  const { data: serverSession } = useSessionQuery(match.wasBroadcast ? match.id : null, {
+    subscribed,
+  });
 
   if (broadcast?.status === 'live') {
     return <LiveCard session={broadcast} />;

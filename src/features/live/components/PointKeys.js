@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column, Key, Row } from '../../../components';
@@ -7,7 +6,7 @@ import { useStageLayout } from '../hooks/useStageLayout';
 
 const VARIANTS = { A: 'accent', B: 'inverse' };
 
-export const PointKeys = memo(function PointKeysContent({ teamNames, onPoint }) {
+export function PointKeys({ teamNames, onPoint }) {
   const { t } = useTranslation();
   const { isLandscape, isCompact } = useStageLayout();
   const keys = Object.entries(VARIANTS).map(([team, variant]) => (
@@ -25,7 +24,7 @@ export const PointKeys = memo(function PointKeysContent({ teamNames, onPoint }) 
   ) : (
     <Row gap={spacing.md}>{keys}</Row>
   );
-});
+}
 
 const styles = StyleSheet.create({
   column: { flex: 1, maxHeight: 176 },

@@ -1,10 +1,13 @@
-import { memo, useDeferredValue } from 'react';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../components';
+import { useLiveScore } from '../hooks/useLiveScore';
 import { EventCard } from './EventCard';
 import { ScoreRibbon } from './ScoreRibbon';
 
-const EventCards = memo(function EventCardsContent({ score, teamNames, eventCount }) {
+function EventCards({ teamNames, eventCount }) {
+  // The ribbon does not wait for a new card to mount.
+  const score = useDeferredValue(useLiveScore());
   const events = eventCount
     ? score.events.slice(-eventCount)
     : score.events.filter(({ pointCount }) => pointCount === score.pointCount && !score.situation);
@@ -12,17 +15,16 @@ const EventCards = memo(function EventCardsContent({ score, teamNames, eventCoun
   return events.map((event) => (
     <EventCard key={event.pointCount} event={event} teamNames={teamNames} />
   ));
-});
+}
 
 /** The ribbon under the last `eventCount` events, or under the event of the last point alone. */
-export function ScoreOverlay({ score, teamNames, eventCount }) {
+export function ScoreOverlay({ teamNames, eventCount }) {
   const { t } = useTranslation();
-  // The score does not wait for a new card to mount.
-  const deferredScore = useDeferredValue(score);
+  const score = useLiveScore();
 
   return (
     <>
-      <EventCards score={deferredScore} teamNames={teamNames} eventCount={eventCount} />
+      <EventCards teamNames={teamNames} eventCount={eventCount} />
       {Boolean(score.situation) && (
         <Badge tone="solid" label={t(`live.situations.${score.situation}`)} />
       )}

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useToast } from '../../../components';
 import { useServices } from '../../../services/ServicesProvider';
 
@@ -19,17 +19,20 @@ export function useBroadcastCamera() {
     }
   }, [camera, liveVideo]);
 
-  return {
-    hasVideo: isGranted === true,
-    isDenied: isGranted === false,
-    facing,
-    flip: () => setFacing(facing === 'back' ? 'front' : 'back'),
-    async requestAgain() {
-      if (await requestCamera(camera)) {
-        setIsGranted(true);
-      } else {
-        await externalLinks.openSettings().catch(showError);
-      }
-    },
-  };
+  return useMemo(
+    () => ({
+      hasVideo: isGranted === true,
+      isDenied: isGranted === false,
+      facing,
+      flip: () => setFacing(facing === 'back' ? 'front' : 'back'),
+      async requestAgain() {
+        if (await requestCamera(camera)) {
+          setIsGranted(true);
+        } else {
+          await externalLinks.openSettings().catch(showError);
+        }
+      },
+    }),
+    [camera, externalLinks, facing, isGranted, showError],
+  );
 }

@@ -19,8 +19,13 @@ const BROADCASTS = {
 };
 
 /** The broadcasts that this phone hosts, one per match. Each function resolves once stored. */
-export function useBroadcasts() {
-  const { value: broadcasts, isLoaded, updateValue, watchValue } = useStoredValue(BROADCASTS);
+export function useBroadcasts(options) {
+  const {
+    value: broadcasts,
+    isLoaded,
+    updateValue,
+    watchValue,
+  } = useStoredValue(BROADCASTS, options);
 
   const addBroadcast = (broadcast) =>
     updateValue((items) => [

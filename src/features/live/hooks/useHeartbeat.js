@@ -13,11 +13,10 @@ const RECOUNT_INTERVAL_MS = 10 * SECOND_MS;
 /** Keeps the session live and its viewer count current while the host's screen is in front. */
 export function useHeartbeat({ matchId, broadcastId }, hasVideo) {
   const { firebase } = useAccount();
-  const { updateBroadcast } = useBroadcasts();
-  const { data: isOnAir = false } = useSessionQuery(
-    matchId,
-    (session) => session?.state === 'live' && session.broadcastId === broadcastId,
-  );
+  const { updateBroadcast } = useBroadcasts({ subscribed: false });
+  const { data: isOnAir = false } = useSessionQuery(matchId, {
+    select: (session) => session?.state === 'live' && session.broadcastId === broadcastId,
+  });
 
   // When `isOnAir` turns false, the heartbeat either reopens a timed-out session or is refused.
   useRepeatedRequest({

@@ -1,31 +1,23 @@
 import { addPoint, endBroadcast, undoPoint } from '@rebond/functions/domain/live/broadcast';
-import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDialog, useToast } from '../../../components';
 import { useServices } from '../../../services/ServicesProvider';
 import { useBroadcasts } from './useBroadcasts';
 
 /** The host's actions. Each changes the phone's copy, which `useBroadcastSync` then sends. */
-export function useScoreControls({ broadcastId }) {
+export function useScoreControls(broadcastId) {
   const { t } = useTranslation();
   const { haptics } = useServices();
   const { confirm } = useDialog();
   const { showError } = useToast();
-  const { updateBroadcast } = useBroadcasts();
-  const applyChange = useCallback(
-    (getNext) => updateBroadcast(broadcastId, getNext).catch(showError),
-    [broadcastId, showError, updateBroadcast],
-  );
-  const scorePoint = useCallback(
-    (team) => {
+  const { updateBroadcast } = useBroadcasts({ subscribed: false });
+  const applyChange = (getNext) => updateBroadcast(broadcastId, getNext).catch(showError);
+
+  return {
+    scorePoint(team) {
       applyChange((broadcast) => addPoint(broadcast, team));
       haptics.play('impact');
     },
-    [applyChange, haptics],
-  );
-
-  return {
-    scorePoint,
     undoLastPoint() {
       applyChange(undoPoint);
       haptics.play('selection');

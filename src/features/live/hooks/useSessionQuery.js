@@ -7,9 +7,9 @@ import { liveKeys } from './liveKeys';
 
 /**
  * Follows the session of a match. `data` is null without one, or without a valid `matchId`.
- * With `select`, the caller renders only when `select(session)` changes.
+ * `queryOptions` are those of `useQuery`, such as `select` and `subscribed`.
  */
-export function useSessionQuery(matchId, select) {
+export function useSessionQuery(matchId, queryOptions) {
   const { firebase } = useAccount();
   const hasValidId = isValidId(matchId);
   const query = useQuery(
@@ -17,8 +17,8 @@ export function useSessionQuery(matchId, select) {
       queryKey: liveKeys.session(matchId),
       watch: watchSession(firebase, matchId),
       enabled: hasValidId,
-      select,
       meta: { isTransient: true },
+      ...queryOptions,
     }),
   );
   return hasValidId ? query : { data: null };

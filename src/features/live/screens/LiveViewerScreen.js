@@ -1,9 +1,11 @@
 import { useRoute } from '@react-navigation/native';
+import { getSessionScore } from '@rebond/functions/domain/live/session';
 import { useRelations } from '../../players/hooks/useRelations';
 import { LivePlayer } from '../components/LivePlayer';
 import { PendingStage } from '../components/PendingStage';
 import { SessionSummary } from '../components/SessionSummary';
 import { UnavailableStage } from '../components/UnavailableStage';
+import { LiveScoreContext } from '../hooks/useLiveScore';
 import { useSessionQuery } from '../hooks/useSessionQuery';
 
 /** While a session is live, a point renders only the components that read the score. */
@@ -15,8 +17,15 @@ function omitLiveScore(session) {
   return fields;
 }
 
+const selectScore = (session) => session && getSessionScore(session);
+
+function SessionScoreProvider({ matchId, children }) {
+  const { data: score } = useSessionQuery(matchId, { select: selectScore });
+  return <LiveScoreContext value={score}>{children}</LiveScoreContext>;
+}
+
 export function LiveViewerScreen() {
-  const query = useSessionQuery(useRoute().params?.matchId, omitLiveScore);
+  const query = useSessionQuery(useRoute().params?.matchId, { select: omitLiveScore });
   const { hiddenUserIds, isLoaded } = useRelations();
   const session = query.data;
 
@@ -27,7 +36,9 @@ export function LiveViewerScreen() {
     return <UnavailableStage reason="noSession" />;
   }
   return session.state === 'live' ? (
-    <LivePlayer session={session} />
+    <SessionScoreProvider matchId={session.matchId}>
+      <LivePlayer session={session} />
+    </SessionScoreProvider>
   ) : (
     <SessionSummary session={session} />
   );
