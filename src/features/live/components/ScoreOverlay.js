@@ -5,26 +5,21 @@ import { useLiveScore } from '../hooks/useLiveScore';
 import { EventCard } from './EventCard';
 import { ScoreRibbon } from './ScoreRibbon';
 
-function EventCards({ teamNames, eventCount }) {
-  // The ribbon does not wait for a new card to mount.
-  const score = useDeferredValue(useLiveScore());
-  const events = eventCount
-    ? score.events.slice(-eventCount)
-    : score.events.filter(({ pointCount }) => pointCount === score.pointCount && !score.situation);
-
-  return events.map((event) => (
-    <EventCard key={event.pointCount} event={event} teamNames={teamNames} />
-  ));
-}
-
 /** The ribbon under the last `eventCount` events, or under the event of the last point alone. */
 export function ScoreOverlay({ teamNames, eventCount }) {
   const { t } = useTranslation();
   const score = useLiveScore();
+  // The score renders first, without waiting for a new card to mount.
+  const events = score.events.slice(0, useDeferredValue(score.events.length));
+  const shownEvents = eventCount
+    ? events.slice(-eventCount)
+    : events.filter(({ pointCount }) => pointCount === score.pointCount && !score.situation);
 
   return (
     <>
-      <EventCards teamNames={teamNames} eventCount={eventCount} />
+      {shownEvents.map((event) => (
+        <EventCard key={event.pointCount} event={event} teamNames={teamNames} />
+      ))}
       {Boolean(score.situation) && (
         <Badge tone="solid" label={t(`live.situations.${score.situation}`)} />
       )}

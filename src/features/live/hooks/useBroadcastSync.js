@@ -4,47 +4,57 @@ import {
   isBroadcastExpired,
 } from '@rebond/functions/domain/live/broadcast';
 import { canHostMatch } from '@rebond/functions/domain/live/session';
-import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useAccount } from '../../../api/AccountProvider';
-import { getErrorReason } from '../../../api/errors';
+import { getErrorReason, isTransientError } from '../../../api/errors';
 import { useIsOnline } from '../../../api/useIsOnline';
+import { useServices } from '../../../services/ServicesProvider';
 import { useCurrentTime } from '../../../utils/useCurrentTime';
 import { useMatchQuery } from '../../matches/hooks/useMatchQuery';
 import { saveBroadcast } from '../api/liveSessions';
 import { useBroadcasts } from './useBroadcasts';
 
+const removeBroadcast = () => null;
+
+/** A write that fails in transit needs no retry: the next one holds the whole log. */
+async function sendBroadcast({ firebase, updateBroadcast }, broadcast) {
+  const isEnding = broadcast.status === 'ending';
+  try {
+    await saveBroadcast(firebase, broadcast);
+    if (isEnding) {
+      await updateBroadcast(broadcast.broadcastId, removeBroadcast);
+    }
+  } catch (error) {
+    if (getErrorReason(error) === 'forbidden') {
+      await updateBroadcast(broadcast.broadcastId, isEnding ? removeBroadcast : interruptBroadcast);
+    } else if (!isTransientError(error)) {
+      throw error;
+    }
+  }
+}
+
 /** Sends `broadcast` after each change and each reconnection, and ends it with its match. */
 export function useBroadcastSync(broadcast) {
   const { firebase, userId } = useAccount();
-  const { updateBroadcast, watchBroadcast } = useBroadcasts();
+  const { crashReporter } = useServices();
+  const { updateBroadcast, watchBroadcast } = useBroadcasts({ subscribed: false });
   const { data: match } = useMatchQuery(broadcast.matchId);
   const isOnline = useIsOnline();
   const currentTime = useCurrentTime();
   const { broadcastId, status } = broadcast;
-
-  const { mutate: sendBroadcast } = useMutation({
-    mutationFn: (sentBroadcast) => saveBroadcast(firebase, sentBroadcast),
-    gcTime: 0,
-    onSettled(_result, error, sentBroadcast) {
-      const isRefused = error !== null && getErrorReason(error) === 'forbidden';
-      if (sentBroadcast.status === 'ending' && (isRefused || !error)) {
-        return updateBroadcast(broadcastId, () => null);
-      }
-      return isRefused && updateBroadcast(broadcastId, interruptBroadcast);
-    },
-  });
 
   // A listener runs before the screen renders the point, so viewers do not wait for that render.
   useEffect(() => {
     if (isOnline) {
       return watchBroadcast(broadcastId, (nextBroadcast) => {
         if (nextBroadcast && nextBroadcast.status !== 'interrupted') {
-          sendBroadcast(nextBroadcast);
+          sendBroadcast({ firebase, updateBroadcast }, nextBroadcast).catch(
+            crashReporter.reportError,
+          );
         }
       });
     }
-  }, [broadcastId, isOnline, sendBroadcast, watchBroadcast]);
+  }, [broadcastId, crashReporter, firebase, isOnline, updateBroadcast, watchBroadcast]);
 
   const isMatchOver = match !== undefined && !canHostMatch(match, userId);
   const mustEnd =

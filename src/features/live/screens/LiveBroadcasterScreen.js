@@ -18,17 +18,18 @@ export function LiveBroadcasterScreen() {
   const { userId } = useAccount();
   const { findBroadcast, isLoaded } = useBroadcasts();
   const matchQuery = useMatchQuery(matchId);
-  const sessionQuery = useSessionQuery(matchId);
   const broadcast = findBroadcast(matchId);
+  const isLive = broadcast?.status === 'live';
+  const sessionQuery = useSessionQuery(matchId, { subscribed: !isLive });
 
   // An ended broadcast leaves the phone's storage, while its summary stays on this screen.
   const [hostedBroadcast, setHostedBroadcast] = useState(null);
-  const isHosted = broadcast?.status === 'live' || hostedBroadcast !== null;
+  const isHosted = isLive || hostedBroadcast !== null;
   if (broadcast && isHosted && broadcast !== hostedBroadcast) {
     setHostedBroadcast(broadcast);
   }
 
-  if (broadcast?.status === 'live') {
+  if (isLive) {
     return <Broadcaster broadcast={broadcast} />;
   }
   if (hostedBroadcast) {
