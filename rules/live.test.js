@@ -82,6 +82,8 @@ describe('the score', () => {
     ['a phone that was replaced', { broadcastId: 'earlier-broadcast' }],
     ['a log that is too long', { pointLog: 'A'.repeat(MAX_POINT_COUNT + 1) }],
     ['a log with other characters', { pointLog: 'ABC' }],
+    ['a log that is a list', { pointLog: ['A'] }],
+    ['a negative game count', { scoreB: -1 }],
     ['too many games', { scoreA: 8 }],
     ['a fourth set', { setScores: [...WINNING_SETS, ...WINNING_SETS] }],
     ['a set with text', { setScores: [{ a: 6, b: 3, note: 'text' }] }],

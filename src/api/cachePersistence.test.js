@@ -66,3 +66,34 @@ test('keeps an old query that is in use when the cache is too large', async () =
   });
   expect(client.getQueryData(['own'])).toBeDefined();
 });
+
+describe('after a first save', () => {
+  async function countFurtherWrites(changeCache) {
+    const queryClient = createClient();
+    const storage = createScopedStorage(createMemoryStorage(), 'ana');
+    const write = jest.spyOn(storage, 'write');
+    const options = { queryClient, ...createPersistOptions(storage, queryClient) };
+    queryClient.setQueryData(['feed'], ['post']);
+    await persistQueryClientSave(options);
+    write.mockClear();
+
+    await changeCache(queryClient);
+    await Promise.all([persistQueryClientSave(options), jest.runOnlyPendingTimersAsync()]);
+    return write.mock.calls.length;
+  }
+
+  test('a transient query causes no write', async () => {
+    const writeCount = await countFurtherWrites((client) =>
+      client.prefetchQuery({ queryKey: ['live'], queryFn: () => 'AB', meta: { isTransient: true } }),
+    );
+    expect(writeCount).toBe(0);
+  });
+
+  test('an updated query causes a write', async () => {
+    expect(await countFurtherWrites((client) => client.setQueryData(['feed'], []))).toBe(1);
+  });
+
+  test('a removed query causes a write', async () => {
+    expect(await countFurtherWrites((client) => client.removeQueries())).toBe(1);
+  });
+});

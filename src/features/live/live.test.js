@@ -149,6 +149,27 @@ describe('broadcaster', () => {
     expect(await findScore('points 30')).toBeOnTheScreen();
   });
 
+  test('a lost write leaves the broadcast live', async () => {
+    api.saveBroadcast.mockRejectedValue(new AppError('offline', 'The write was lost'));
+    await renderConsole({ isOnline: true });
+    await press('+ Point, Camille / Léo');
+    await findScore('points 15');
+    expect(screen.getByRole('button', { name: 'End' })).toBeOnTheScreen();
+  });
+
+  test('an unexpected write error is reported', async () => {
+    const error = new Error('Unexpected failure');
+    api.saveBroadcast.mockRejectedValue(error);
+    const { services } = await renderConsole({ isOnline: true });
+    await waitFor(() => expect(services.crashReporter.reportError).toHaveBeenCalledWith(error));
+  });
+
+  test('the point that wins a game shows its event', async () => {
+    await renderConsole({ broadcast: { pointLog: 'BBB' } });
+    await press('+ Point, Hugo / Inès');
+    expect(await screen.findByText('Break Hugo / Inès')).toBeOnTheScreen();
+  });
+
   test('the broadcast ends when its match is cancelled', async () => {
     const { queryClient } = await renderConsole({ isOnline: true });
     await act(async () => {
@@ -187,6 +208,20 @@ describe('viewer', () => {
   test('shows a completed game as an event', async () => {
     await renderViewer({ pointLog: 'BBBB' });
     expect(screen.getByText('Break Hugo / Inès')).toBeOnTheScreen();
+  });
+
+  test('an undone game loses its event', async () => {
+    const { queryClient } = await renderViewer({ pointLog: 'BBBB' });
+    await act(async () => {
+      queryClient.setQueryData(liveKeys.session(match.id), buildSession({ pointLog: 'BBB' }));
+    });
+    await waitFor(() => expect(screen.queryByText('Break Hugo / Inès')).toBeNull());
+  });
+
+  test('a session that is removed while it is watched leaves a message', async () => {
+    const { queryClient } = await renderViewer({ pointLog: 'BB' });
+    await act(async () => queryClient.setQueryData(liveKeys.session(match.id), null));
+    expect(await screen.findByText('Nothing to watch')).toBeOnTheScreen();
   });
 
   test('leaving closes the stream', async () => {
