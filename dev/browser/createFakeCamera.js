@@ -1,9 +1,12 @@
 import { useImperativeHandle, useRef } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
-import { getDemoMediaUrl } from '../fakes/devServer';
+import { getDemoMediaUrl } from '../devServerUrls.mjs';
 import { GALLERY_FILES } from './createFakeMediaFiles';
 
-const SCENE_URLS = { back: getDemoMediaUrl('story-1.jpg'), front: getDemoMediaUrl('story-3.jpg') };
+const SCENE_URLS = {
+  back: getDemoMediaUrl('device', 'story-1.jpg'),
+  front: getDemoMediaUrl('device', 'story-3.jpg'),
+};
 
 function CameraView({ style, facing, isActive, ref }) {
   const stopRecordingRef = useRef(null);

@@ -1,9 +1,13 @@
-import { getDemoMediaUrl } from '../fakes/devServer';
+import { getDemoMediaUrl } from '../devServerUrls.mjs';
 
 const MEGABYTE = 1024 * 1024;
-const PHOTO = { uri: getDemoMediaUrl('court-1.jpg'), mediaType: 'photo', byteCount: MEGABYTE };
+const PHOTO = {
+  uri: getDemoMediaUrl('device', 'court-1.jpg'),
+  mediaType: 'photo',
+  byteCount: MEGABYTE,
+};
 const VIDEO = {
-  uri: getDemoMediaUrl('rally.mp4'),
+  uri: getDemoMediaUrl('device', 'rally.mp4'),
   mediaType: 'video',
   byteCount: 2 * MEGABYTE,
   durationSeconds: 4,

@@ -4,7 +4,7 @@ import { createSearchPrefixes } from '../../functions/domain/searchText.js';
 import { DAY_MS } from '../../functions/domain/time.js';
 import { TEST_ACCOUNTS } from '../testAccounts.mjs';
 import { createRandom } from './createRandom.mjs';
-import { getDemoMediaUrl } from './demoMedia.mjs';
+import { getDemoMediaUrl } from '../devServerUrls.mjs';
 
 const PLAYER_COUNT = 300;
 const COMMUNITY_AGE_MS = 380 * DAY_MS;

@@ -1,6 +1,6 @@
 import { createElement } from 'react';
 import { AppError } from '@rebond/functions/domain/AppError';
-import { getDemoMediaUrl } from './devServer';
+import { getDemoMediaUrl } from '../devServerUrls.mjs';
 
 const isStreamUnavailable = (state) => state.isOffline || state.isLiveVideoDropped;
 
@@ -9,7 +9,7 @@ export function createFakeLiveVideo({ controls, VideoPlayer }) {
   function VideoView({ style, facing }) {
     return createElement(VideoPlayer, {
       style: [style, facing === 'front' && { transform: [{ scaleX: -1 }] }],
-      uri: getDemoMediaUrl('rally.mp4'),
+      uri: getDemoMediaUrl('device', 'rally.mp4'),
       contentFit: 'cover',
       isPaused: false,
       isMuted: true,

@@ -1,5 +1,6 @@
 import { AppError } from '@rebond/functions/domain/AppError';
-import { DEV_SERVER_URL, fetchOrThrow } from './devServer';
+import { MEDIA_BASE_URL } from '../devServerUrls.mjs';
+import { fetchOrThrow } from './devServer';
 
 const CONTENT_TYPES = { photo: 'image/jpeg', video: 'video/mp4' };
 const STEP_COUNT = 10;
@@ -28,7 +29,7 @@ export function createFakeMediaStore(controls) {
   return {
     async upload({ uri, mediaType, path }, onProgress) {
       await simulateTransfer(path, onProgress);
-      const url = `${DEV_SERVER_URL}/media/${path}`;
+      const url = `${MEDIA_BASE_URL}/${path}`;
       try {
         const source = await fetchOrThrow(uri);
         await fetchOrThrow(url, {
@@ -46,7 +47,7 @@ export function createFakeMediaStore(controls) {
       if (controls.getState().isOffline) {
         throw new AppError('offline', `Media removal failed: url=${url}, isOffline=true`);
       }
-      if (!url.startsWith(`${DEV_SERVER_URL}/media/`)) {
+      if (!url.startsWith(`${MEDIA_BASE_URL}/`)) {
         throw new Error(`URL is outside the media store: url=${url}`);
       }
       await fetchOrThrow(url, { method: 'DELETE' });

@@ -1,11 +1,4 @@
-import { HOST, PORTS } from '../emulatorSettings.mjs';
-
-export const DEV_SERVER_URL = `http://${HOST}:${PORTS.devServer}`;
-
-/** The URL of `fileName` in dev/media. */
-export function getDemoMediaUrl(fileName) {
-  return `${DEV_SERVER_URL}/media/device/demo-${fileName}`;
-}
+import { DEV_SERVER_URL } from '../devServerUrls.mjs';
 
 export async function fetchOrThrow(url, options) {
   const response = await fetch(url, options);

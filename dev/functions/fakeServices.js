@@ -1,6 +1,4 @@
-import { HOST, PORTS } from '../emulatorSettings.mjs';
-
-const DEV_SERVER_URL = `http://${HOST}:${PORTS.devServer}`;
+import { DEV_SERVER_URL, MEDIA_BASE_URL } from '../devServerUrls.mjs';
 
 export const fakeServices = {
   pushSender: {
@@ -16,7 +14,7 @@ export const fakeServices = {
   mediaRemover: {
     async remove(url) {
       const mediaPath = url.split('/').slice(-2).join('/');
-      await fetch(`${DEV_SERVER_URL}/media/${mediaPath}`, { method: 'DELETE' });
+      await fetch(`${MEDIA_BASE_URL}/${mediaPath}`, { method: 'DELETE' });
     },
   },
 };

@@ -1,4 +1,4 @@
-import { getDemoMediaUrl } from '../../dev/demoData/demoMedia.mjs';
+import { getDemoMediaUrl } from '../../dev/devServerUrls.mjs';
 import { MINUTE_MS } from '../../functions/domain/time.js';
 import { readDocument } from '../../functions/testing/emulator.js';
 import { createPlayer } from '../../functions/testing/players.js';

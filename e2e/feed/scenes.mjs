@@ -1,4 +1,4 @@
-import { getDemoMediaUrl } from '../../dev/demoData/demoMedia.mjs';
+import { getDemoMediaUrl } from '../../dev/devServerUrls.mjs';
 import { HOUR_MS } from '../../functions/domain/time.js';
 import { createLiveSession } from '../../functions/testing/liveSessions.js';
 import { createMatch } from '../../functions/testing/matches.js';

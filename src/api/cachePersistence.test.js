@@ -84,7 +84,11 @@ describe('after a first save', () => {
 
   test('a transient query causes no write', async () => {
     const writeCount = await countFurtherWrites((client) =>
-      client.prefetchQuery({ queryKey: ['live'], queryFn: () => 'AB', meta: { isTransient: true } }),
+      client.prefetchQuery({
+        queryKey: ['live'],
+        queryFn: () => 'AB',
+        meta: { isTransient: true },
+      }),
     );
     expect(writeCount).toBe(0);
   });

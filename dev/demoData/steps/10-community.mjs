@@ -2,7 +2,7 @@ import { getFollowId } from '../../../functions/domain/follows.js';
 import { MEDIA_CONFIGURATION_PATH } from '../../../functions/src/feed/mediaBaseUrl.js';
 import { importAuthUsers } from '../../importAuthUsers.mjs';
 import { TEST_ACCOUNTS } from '../../testAccounts.mjs';
-import { MEDIA_BASE_URL } from '../demoMedia.mjs';
+import { MEDIA_BASE_URL } from '../../devServerUrls.mjs';
 import { writeDocuments } from '../writeDocuments.mjs';
 
 export async function seed({ db, auth }, { players, clubs, follows }) {

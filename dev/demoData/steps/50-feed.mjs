@@ -2,7 +2,7 @@ import { createPostFields, STORY_LIFETIME_MS } from '../../../functions/domain/f
 import { EMOJIS, getReactionId } from '../../../functions/domain/feed/reactions.js';
 import { HOUR_MS } from '../../../functions/domain/time.js';
 import { createRandom } from '../createRandom.mjs';
-import { getDemoMediaUrl } from '../demoMedia.mjs';
+import { getDemoMediaUrl } from '../../devServerUrls.mjs';
 import { writeDocuments } from '../writeDocuments.mjs';
 
 const LATEST_WIN = 'latestWin';
