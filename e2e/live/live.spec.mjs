@@ -111,3 +111,41 @@ test('a viewer reaches the match from the ended session', async ({ openApp }) =>
   await expect(app.page).toHaveURL(`/matches/${match.id}`);
   await app.expectText(match.venueText);
 });
+
+test('the match shows the points that were played while its viewer watched', async ({
+  openApp,
+}) => {
+  const { viewer, match } = await createLiveMatch();
+  await createLiveSession(match);
+  const app = await openApp(viewer, { path: `/matches/${match.id}` });
+  await app.press('Watch, Camille is playing');
+  await writeDocument(livePaths.session(match.id), { pointLog: 'BB' });
+  await expect(getScoreRow(app, 'B', 0, 30)).toBeVisible();
+
+  await app.press('Close');
+
+  await expect(app.getButton('Watch, Camille is playing')).toContainText('30');
+});
+
+test('Home shows the points of a host who left the broadcast', async ({ openApp }) => {
+  const { host, match } = await createLiveMatch();
+  const app = await openBroadcaster(openApp, host, match);
+  await app.waitForStoredText('"status":"live"');
+  await app.open('/');
+  await app.press('Resume, Your broadcast');
+  await tapPoints(app, 'AA');
+  await expect(getScoreRow(app, 'A', 0, 30)).toBeVisible();
+
+  await app.page.goBack();
+
+  await expect(app.getButton('Resume, Your broadcast')).toContainText('30');
+});
+
+test('a host who is online learns that a second phone took over', async ({ openApp }) => {
+  const { host, match } = await createLiveMatch();
+  const firstApp = await openBroadcaster(openApp, host, match);
+
+  await openBroadcaster(openApp, host, match);
+
+  await expect(firstApp.getText('This phone is no longer live')).toBeVisible();
+});
