@@ -14,31 +14,35 @@ match /liveSessions/{matchId} {
     );
   }
 
-  function isSetList(sets) {
-    return sets is list && sets.size() <= 3
+  function hasValidSets(session) {
+    let sets = session.setScores;
+    return session.currentSet in [1, 2, 3] && sets is list && sets.size() <= 3
       && isSetOrAbsent(sets, 0) && isSetOrAbsent(sets, 1) && isSetOrAbsent(sets, 2);
   }
 
   // A delayed write has an older revision, and a replay changes no point.
-  function isValidScore(session) {
+  function hasValidPoints(session) {
     return session.revision is int
       && (session.revision > resource.data.revision
         || (isUnchanged('revision') && isUnchanged('pointLog')))
       && session.pointLog.size() <= 1000 && session.pointLog.matches('[AB]*')
-      && isGameCount(session.scoreA) && isGameCount(session.scoreB)
-      && session.currentSet in [1, 2, 3]
-      && (isUnchanged('setScores') || isSetList(session.setScores));
+      && isGameCount(session.scoreA) && isGameCount(session.scoreB);
   }
 
   function isEndedByHost(session) {
     return session.state == 'ended' && session.endReason == 'host' && session.endedAt == request.time;
   }
 
-  function isScoreUpdate(session) {
+  function isSetUpdateOrEnd(session) {
     let scoreKeys = ['revision', 'pointLog', 'scoreA', 'scoreB', 'currentSet', 'setScores'];
-    return (changesOnly(scoreKeys)
-        || (changesOnly(scoreKeys.concat(['state', 'endReason', 'endedAt'])) && isEndedByHost(session)))
-      && isValidScore(session);
+    return hasValidSets(session) && (changesOnly(scoreKeys)
+      || (changesOnly(scoreKeys.concat(['state', 'endReason', 'endedAt'])) && isEndedByHost(session)));
+  }
+
+  // Viewers wait for this check, so a point within a set skips the checks of the sets.
+  function isScoreUpdate(session) {
+    return hasValidPoints(session)
+      && (changesOnly(['revision', 'pointLog', 'scoreA', 'scoreB']) || isSetUpdateOrEnd(session));
   }
 
   function isBeingPlayed(hostedMatch) {

@@ -59,6 +59,13 @@ describe('starting', () => {
     });
   });
 
+  test('names the broadcast in the counter, where a recount keeps it', async () => {
+    const { broadcastId } = await start(host);
+    await runCommandAs(context, host, 'live', 'recountViewers', { matchId: match.id });
+    const counter = await readDocument(livePaths.viewerCount(match.id), context);
+    expect(counter).toMatchObject({ broadcastId, viewerCount: 0 });
+  });
+
   test('is refused to a player who is not in the match', async () =>
     expect(start(await createPlayer({}, context))).toBeRefusedWith('forbidden'));
 

@@ -6,8 +6,8 @@ import { idSchema } from '../../domain/schemas.js';
 import { buildQuery, getDocuments } from '../shared/documents.js';
 
 /**
- * The host's phone calls this at a fixed interval, so the counter has one writer and changes at a
- * bounded rate however many viewers join.
+ * The host's phone calls this at a fixed interval, so the counter changes at a bounded rate
+ * however many viewers join.
  */
 export const recountViewers = {
   schema: object({ matchId: idSchema.required() }),
@@ -23,7 +23,7 @@ export const recountViewers = {
     const snapshot = await buildQuery(db, presentViewersQuery, parameters).count().get();
     const viewerCount = snapshot.data().count;
     if (viewerCount !== counter?.viewerCount) {
-      await counterReference.set({ viewerCount });
+      await counterReference.set({ viewerCount }, { merge: true });
     }
   },
 };

@@ -59,6 +59,8 @@ export const startLiveSession = {
         currentTime,
       });
       transaction.set(reference, encodeTimes(session));
+      // A previous host's phone follows this document, which unlike the session ignores points.
+      transaction.set(db.doc(livePaths.viewerCount(matchId)), { broadcastId }, { merge: true });
       if (!match.wasBroadcast) {
         writeMatch(transaction, context, { ...match, wasBroadcast: true, isPublic: true });
       }

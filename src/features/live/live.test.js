@@ -51,7 +51,9 @@ async function renderLive(element, options = {}) {
   watchMatch.mockReturnValue(createWatch(match));
   watchRelations.mockReturnValue(createWatch(relations));
   api.watchSession.mockReturnValue(createWatch(session));
-  api.watchViewerCount.mockReturnValue(createWatch({ viewerCount: 23 }));
+  api.watchViewerCount.mockReturnValue(
+    createWatch({ viewerCount: 23, broadcastId: session?.broadcastId }),
+  );
 
   const app = (
     <>
@@ -147,6 +149,15 @@ describe('broadcaster', () => {
     await act(async () => onlineManager.setOnline(true));
     await screen.findByText('This phone is no longer live');
     expect(await findScore('points 30')).toBeOnTheScreen();
+  });
+
+  test('a phone stops as soon as the counter names another broadcast', async () => {
+    const { queryClient } = await renderConsole({ isOnline: true });
+    api.sendHeartbeat.mockRejectedValue(REFUSAL);
+    await act(async () => {
+      queryClient.setQueryData(liveKeys.viewerCount(match.id), { broadcastId: 'other-broadcast' });
+    });
+    expect(await screen.findByText('This phone is no longer live')).toBeOnTheScreen();
   });
 
   test('a lost write leaves the broadcast live', async () => {

@@ -5,7 +5,7 @@ import { Badge, Row } from '../../../components';
 import { useFormat } from '../../../i18n/useFormat';
 import { spacing } from '../../../theme';
 import { useCurrentTime } from '../../../utils/useCurrentTime';
-import { useViewerCount } from '../hooks/useViewerCount';
+import { useCounterQuery } from '../hooks/useCounterQuery';
 
 /** "4:05", or "1:04:05" after the first hour. */
 function formatElapsedTime(durationMs) {
@@ -22,7 +22,8 @@ export function LiveStatus({ matchId, startedAt, minViewerCount = 0 }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormat();
   const elapsedTime = formatElapsedTime(useCurrentTime(SECOND_MS) - startedAt);
-  const viewerCount = Math.max(minViewerCount, useViewerCount(matchId));
+  const { data: counter } = useCounterQuery(matchId);
+  const viewerCount = Math.max(minViewerCount, counter?.viewerCount ?? 0);
 
   return (
     <Row wrap gap={spacing.xs} style={styles.status}>

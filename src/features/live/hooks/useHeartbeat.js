@@ -5,8 +5,8 @@ import { useAccount } from '../../../api/AccountProvider';
 import { getErrorReason } from '../../../api/errors';
 import { recountViewers, sendHeartbeat } from '../api/liveSessions';
 import { useBroadcasts } from './useBroadcasts';
+import { useCounterQuery } from './useCounterQuery';
 import { useRepeatedRequest } from './useRepeatedRequest';
-import { useSessionQuery } from './useSessionQuery';
 
 const RECOUNT_INTERVAL_MS = 10 * SECOND_MS;
 
@@ -14,15 +14,16 @@ const RECOUNT_INTERVAL_MS = 10 * SECOND_MS;
 export function useHeartbeat({ matchId, broadcastId }, hasVideo) {
   const { firebase } = useAccount();
   const { updateBroadcast } = useBroadcasts({ subscribed: false });
-  const { data: isOnAir = false } = useSessionQuery(matchId, {
-    select: (session) => session?.state === 'live' && session.broadcastId === broadcastId,
-  });
+  const { data: isCurrent = true } = useCounterQuery(
+    matchId,
+    (counter) => counter?.broadcastId === broadcastId,
+  );
 
-  // When `isOnAir` turns false, the heartbeat either reopens a timed-out session or is refused.
+  // When another phone takes over or the session is removed, the immediate heartbeat is refused.
   useRepeatedRequest({
     sendRequest: () => sendHeartbeat(firebase, { matchId, broadcastId, hasVideo }),
     intervalMs: HEARTBEAT_INTERVAL_MS,
-    restartKey: `${isOnAir}_${hasVideo}`,
+    restartKey: `${isCurrent}_${hasVideo}`,
     onError: (error) =>
       getErrorReason(error) === 'forbidden' && updateBroadcast(broadcastId, interruptBroadcast),
   });

@@ -4,14 +4,15 @@ import { createLiveQueryOptions } from '../../../api/liveQueries';
 import { watchViewerCount } from '../api/liveSessions';
 import { liveKeys } from './liveKeys';
 
-export function useViewerCount(matchId) {
+/** Follows `{ viewerCount, broadcastId }`. `select` receives null without a session. */
+export function useCounterQuery(matchId, select) {
   const { firebase } = useAccount();
-  const { data: counter } = useQuery(
+  return useQuery(
     createLiveQueryOptions({
       queryKey: liveKeys.viewerCount(matchId),
       watch: watchViewerCount(firebase, matchId),
+      select,
       meta: { isTransient: true },
     }),
   );
-  return counter?.viewerCount ?? 0;
 }
