@@ -45,7 +45,7 @@ const isTransient = (query) => Boolean(query.meta?.isTransient);
 function skipUnchangedSaves(persister, queryCache) {
   let hasChanges = false;
   queryCache.subscribe(({ type, query }) => {
-    hasChanges ||= (type === 'updated' || type === 'removed') && !isTransient(query);
+    hasChanges ||= ['added', 'updated', 'removed'].includes(type) && !isTransient(query);
   });
   return {
     ...persister,

@@ -17,7 +17,7 @@ import { PointKeys } from './PointKeys';
 import { ScoreOverlay } from './ScoreOverlay';
 import { StageNotice } from './StageNotice';
 
-/** The host's screen while live. A point leaves its props unchanged. */
+/** The host's screen while live. Most points leave its props unchanged. */
 export const BroadcastConsole = memo(function BroadcastConsoleContent({
   matchId,
   broadcastId,
