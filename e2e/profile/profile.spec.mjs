@@ -28,3 +28,28 @@ test('a new avatar replaces the file of the previous one', async ({ openApp, req
   await expect.poll(() => getStatus(firstUrl)).toBe(404);
   expect(await getStatus(await getAvatarUrl())).toBe(200);
 });
+
+test('an edited name shows after an offline restart', async ({ openApp }) => {
+  const app = await openApp(await createPlayer(), { path: '/profile' });
+  await app.press('Edit profile');
+  await app.fill('Display name', 'Zoé Lambert');
+  await app.press('Save');
+  await expect(app.getByRole('heading', 'Zoé Lambert')).toBeVisible();
+  await app.waitForStoredText('"displayName":"Zoé Lambert"');
+  await app.updateControls({ isOffline: true });
+
+  await app.open('/profile');
+
+  await expect(app.getByRole('heading', 'Zoé Lambert')).toBeVisible();
+});
+
+test('the chosen language outlasts a restart', async ({ openApp }) => {
+  const app = await openApp(await createPlayer(), { path: '/settings' });
+  await app.press(/^Language/);
+  await app.press('Français', 'radio');
+  await expect(app.getButton(/^Langue/)).toBeVisible();
+
+  await app.restart();
+
+  await expect(app.getButton(/^Langue/)).toBeVisible();
+});
