@@ -1,13 +1,12 @@
 import { canAddPoint } from '@rebond/functions/domain/live/broadcast';
 import { getSessionScore } from '@rebond/functions/domain/live/session';
-import { memo } from 'react';
 import { useBroadcastCamera } from '../hooks/useBroadcastCamera';
 import { LiveScoreContext } from '../hooks/useLiveScore';
 import { BroadcastConsole } from './BroadcastConsole';
 import { BroadcastSetup } from './BroadcastSetup';
 
 /** Keeps the camera and its direction from the setup into the broadcast. */
-export const Broadcaster = memo(function BroadcasterContent({ broadcast, match, previousSession }) {
+export function Broadcaster({ broadcast, match, previousSession }) {
   const camera = useBroadcastCamera();
 
   if (broadcast?.status === 'live') {
@@ -36,4 +35,4 @@ export const Broadcaster = memo(function BroadcasterContent({ broadcast, match, 
       camera={camera}
     />
   );
-});
+}
