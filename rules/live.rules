@@ -1,7 +1,8 @@
 // The `startLiveSession` command creates a session. Its host then writes it directly.
 match /liveSessions/{matchId} {
-  function isLiveOrTimedOut() {
-    return resource.data.state == 'live' || resource.data.endReason == 'timeout';
+  function isWritableByCaller(storedSession) {
+    return isActiveOwner(storedSession.hostId)
+      && (storedSession.state == 'live' || storedSession.endReason == 'timeout');
   }
 
   function isGameCount(value) {
@@ -35,14 +36,8 @@ match /liveSessions/{matchId} {
 
   function isSetUpdateOrEnd(session) {
     let scoreKeys = ['revision', 'pointLog', 'scoreA', 'scoreB', 'currentSet', 'setScores'];
-    return hasValidSets(session) && (changesOnly(scoreKeys)
+    return hasValidPoints(session) && hasValidSets(session) && (changesOnly(scoreKeys)
       || (changesOnly(scoreKeys.concat(['state', 'endReason', 'endedAt'])) && isEndedByHost(session)));
-  }
-
-  // Viewers wait for this check, so a point within a set skips the checks of the sets.
-  function isScoreUpdate(session) {
-    return hasValidPoints(session)
-      && (changesOnly(['revision', 'pointLog', 'scoreA', 'scoreB']) || isSetUpdateOrEnd(session));
   }
 
   function isBeingPlayed(hostedMatch) {
@@ -59,8 +54,11 @@ match /liveSessions/{matchId} {
 
   allow read: if isSignedIn();
   // Every write names its `broadcastId`, which cannot change, so a replaced phone is refused.
-  allow update: if isActiveOwner(resource.data.hostId) && isLiveOrTimedOut()
-    && (isScoreUpdate(request.resource.data) || isHeartbeat(request.resource.data));
+  // Viewers wait for this check, so a point within a set has its own short branch.
+  allow update: if changesOnly(['revision', 'pointLog', 'scoreA', 'scoreB'])
+    ? isWritableByCaller(resource.data) && hasValidPoints(request.resource.data)
+    : isWritableByCaller(resource.data)
+      && (isSetUpdateOrEnd(request.resource.data) || isHeartbeat(request.resource.data));
 
   match /counters/viewers {
     allow get: if isSignedIn();
