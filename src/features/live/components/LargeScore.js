@@ -7,52 +7,53 @@ import { useLiveScore } from '../hooks/useLiveScore';
 import { useStageLayout } from '../hooks/useStageLayout';
 import { StageMessage } from './StageMessage';
 
-const PointsTile = memo(function PointsTileContent({ points, teamName, isCompact }) {
+function Points({ team, style }) {
+  const { t } = useTranslation();
+  const points = useLiveScore().points[team.toLowerCase()];
+  return (
+    <Text variant="display" align="center" allowFontScaling={false} style={style}>
+      {points === 'AD' ? t('live.score.advantage') : points}
+    </Text>
+  );
+}
+
+const Scoreboard = memo(function ScoreboardContent({ currentSet, teamNames }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { isCompact } = useStageLayout();
   return (
-    <View style={[styles.tile, isCompact && styles.compactTile]}>
-      <Text
-        variant="display"
-        align="center"
-        allowFontScaling={false}
-        style={!isCompact && styles.points}
-      >
-        {points === 'AD' ? t('live.score.advantage') : points}
-      </Text>
-      <Text variant="label" color="onMediaSecondary" align="center" numberOfLines={1}>
-        {teamName}
-      </Text>
-    </View>
+    <Column aria-hidden gap={spacing.md} style={styles.board}>
+      {!isCompact && (
+        <Badge
+          tone="onMedia"
+          label={t('live.score.setNumber', { number: currentSet })}
+          style={styles.setNumber}
+        />
+      )}
+      <Row gap={spacing.md}>
+        {Object.entries(teamNames).map(([team, teamName]) => (
+          <View key={team} style={[styles.tile, isCompact && styles.compactTile]}>
+            <Points team={team} style={!isCompact && styles.points} />
+            <Text variant="label" color="onMediaSecondary" align="center" numberOfLines={1}>
+              {teamName}
+            </Text>
+          </View>
+        ))}
+      </Row>
+    </Column>
   );
 });
 
 /** Takes the place of the video. Screen readers skip its points, which the ribbon also has. */
 export function LargeScore({ teamNames }) {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const { isCompact } = useStageLayout();
-  const score = useLiveScore();
+  const { winner, currentSet } = useLiveScore();
 
-  if (score.winner) {
-    const message = t('live.summary.won.message', { team: teamNames[score.winner] });
+  if (winner) {
+    const message = t('live.summary.won.message', { team: teamNames[winner] });
     return <StageMessage icon="trophy" title={t('live.summary.won.title')} message={message} />;
   }
-  return (
-    <Column aria-hidden gap={spacing.md} style={styles.board}>
-      {!isCompact && (
-        <Badge
-          tone="onMedia"
-          label={t('live.score.setNumber', { number: score.currentSet })}
-          style={styles.setNumber}
-        />
-      )}
-      <Row gap={spacing.md}>
-        <PointsTile points={score.points.a} teamName={teamNames.A} isCompact={isCompact} />
-        <PointsTile points={score.points.b} teamName={teamNames.B} isCompact={isCompact} />
-      </Row>
-    </Column>
-  );
+  return <Scoreboard currentSet={currentSet} teamNames={teamNames} />;
 }
 
 const useStyles = createStyles((colors) => ({

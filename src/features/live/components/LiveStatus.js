@@ -17,17 +17,22 @@ function formatElapsedTime(durationMs) {
     : `${Math.floor(minuteCount / 60)}:${pad(minuteCount)}:${pad(secondCount)}`;
 }
 
+function ElapsedTimeBadge({ startedAt }) {
+  const { t } = useTranslation();
+  const elapsedTime = formatElapsedTime(useCurrentTime(SECOND_MS) - startedAt);
+  return <Badge tone="live" label={`${t('live.badge')} ${elapsedTime}`} />;
+}
+
 /** The elapsed time and the viewer count. A viewer sets `minViewerCount` to count themselves. */
 export function LiveStatus({ matchId, startedAt, minViewerCount = 0 }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormat();
-  const elapsedTime = formatElapsedTime(useCurrentTime(SECOND_MS) - startedAt);
   const { data: counter } = useCounterQuery(matchId);
   const viewerCount = Math.max(minViewerCount, counter?.viewerCount ?? 0);
 
   return (
     <Row wrap gap={spacing.xs} style={styles.status}>
-      <Badge tone="live" label={`${t('live.badge')} ${elapsedTime}`} />
+      <ElapsedTimeBadge startedAt={startedAt} />
       <View accessible role="img" aria-label={t('live.viewerCount', { count: viewerCount })}>
         <Badge tone="onMedia" icon="eye" label={formatNumber(viewerCount)} />
       </View>

@@ -9,20 +9,19 @@ import { ScoreRibbon } from './ScoreRibbon';
 export function ScoreOverlay({ teamNames, eventCount }) {
   const { t } = useTranslation();
   const score = useLiveScore();
-  // The score renders first, without waiting for a new card to mount.
+  // The score renders first, without waiting for a card or a badge to mount.
+  const situation = useDeferredValue(score.situation);
   const events = score.events.slice(0, useDeferredValue(score.events.length));
   const shownEvents = eventCount
     ? events.slice(-eventCount)
-    : events.filter(({ pointCount }) => pointCount === score.pointCount && !score.situation);
+    : events.filter(({ pointCount }) => pointCount === score.pointCount && !situation);
 
   return (
     <>
       {shownEvents.map((event) => (
         <EventCard key={event.pointCount} event={event} teamNames={teamNames} />
       ))}
-      {Boolean(score.situation) && (
-        <Badge tone="solid" label={t(`live.situations.${score.situation}`)} />
-      )}
+      {Boolean(situation) && <Badge tone="solid" label={t(`live.situations.${situation}`)} />}
       <ScoreRibbon score={score} teamNames={teamNames} />
     </>
   );
