@@ -45,6 +45,19 @@ test('the score keeps updating while the video reconnects', async ({ openApp }) 
   await expect(app.getText('Reconnecting…')).toBeHidden();
 });
 
+test('the large score keeps its position when cards and a badge appear', async ({ openApp }) => {
+  const { viewer, match } = await createLiveMatch();
+  await createLiveSession(match);
+  const app = await openApp(viewer, { path: `/live/${match.id}` });
+  const getPosition = async () => (await app.getText('Set 1').boundingBox()).y;
+  const initialPosition = await getPosition();
+
+  await writeDocument(livePaths.session(match.id), { pointLog: `${buildGames('ABAB')}AAA` });
+  await app.expectText('Game point');
+
+  expect(await getPosition()).toBe(initialPosition);
+});
+
 test('points tapped offline outlast a restart and reopen the timed-out session', async ({
   openApp,
 }) => {
