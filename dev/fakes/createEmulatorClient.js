@@ -1,5 +1,6 @@
 import { connectAuthEmulator } from 'firebase/auth';
 import { connectFirestoreEmulator, disableNetwork, enableNetwork } from 'firebase/firestore';
+import { connectFirestoreEmulator as connectFirestoreLiteEmulator } from 'firebase/firestore/lite';
 import { connectFunctionsEmulator } from 'firebase/functions';
 import { createFirebaseClient } from '../../src/api/createFirebaseClient';
 import { watchStoreValue } from '../controls/createStore';
@@ -13,6 +14,7 @@ export function createEmulatorClient({ controls, authPersistence }) {
   });
   connectAuthEmulator(client.auth, `http://${HOST}:${PORTS.auth}`, { disableWarnings: true });
   connectFirestoreEmulator(client.firestore, HOST, PORTS.firestore);
+  connectFirestoreLiteEmulator(client.firestoreLite, HOST, PORTS.firestore);
   connectFunctionsEmulator(client.functions, HOST, PORTS.functions);
   watchStoreValue(
     controls,

@@ -11,12 +11,6 @@ async function confirmDeletion(app) {
   await app.expectText('Your account was deleted');
 }
 
-/** Replaces the app with an empty page of the same origin, which keeps its storage. */
-async function stopApp(app) {
-  await app.page.route('**/stopped', (route) => route.fulfill({ contentType: 'text/html' }));
-  await app.open('/stopped');
-}
-
 async function listStoredKeys(app, player) {
   const storedKeys = await app.page.evaluate(() => Object.keys(sessionStorage));
   return storedKeys.filter((key) => key.includes(player.id));
@@ -71,7 +65,7 @@ test('a deletion that ends while the app is closed empties the phone at its next
   const player = await createPlayer();
   const app = await openApp(player, { path: '/delete-account' });
   await app.waitForStoredText('hiddenUserIds');
-  await stopApp(app);
+  await app.stop();
   await runCommandAs(sharedContext, player, 'account', 'deleteAccount', {});
 
   await app.open('/');

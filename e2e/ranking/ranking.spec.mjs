@@ -49,8 +49,7 @@ test('a validation that happened while the app was closed shows once', async ({ 
   const players = await createPlayers(4);
   const app = await openApp(players[0], { path: '/ranking' });
   await app.expectText('Play a validated match to get ranked');
-  await app.page.route('/closed', (route) => route.fulfill({ contentType: 'text/html' }));
-  await app.open('/closed');
+  await app.stop();
   await validateNewMatch(players);
 
   await app.open('/ranking');

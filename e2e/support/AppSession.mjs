@@ -38,6 +38,12 @@ export class AppSession {
     await this.page.goto(path);
   }
 
+  /** Replaces the app with an empty page of the same origin, which keeps its storage. */
+  async stop() {
+    await this.page.route('**/stopped', (route) => route.fulfill({ contentType: 'text/html' }));
+    await this.open('/stopped');
+  }
+
   async restart() {
     await this.page.reload();
   }

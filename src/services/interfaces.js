@@ -3,7 +3,7 @@
  * A method fails by rejecting with an `AppError` (functions/domain/AppError.js); a cancellation resolves null.
  *
  * @typedef {object} Services
- * @property {{ auth: object, firestore: object, functions: object }} firebase
+ * @property {{ auth: object, firestore: object, firestoreLite: object, functions: object }} firebase
  * @property {{ getItem, setItem, removeItem, getAllKeys, multiRemove }} storage AsyncStorage.
  * @property {GoogleSignIn} googleSignIn
  * @property {{ subscribe: (listener: (isOnline: boolean) => void) => Unsubscribe }} network

@@ -17,7 +17,7 @@ const mockSubscription = () => jest.fn(() => () => {});
 /** Mocks of every required service. Like the production entry point, it has no vendor service. */
 export function createTestServices(overrides = {}) {
   return {
-    firebase: { auth: {}, firestore: {}, functions: {} },
+    firebase: { auth: {}, firestore: {}, firestoreLite: {}, functions: {} },
     storage: createMemoryStorage(),
     googleSignIn: { requestIdToken: mockAsync(null), signOut: mockAsync() },
     network: { subscribe: mockSubscription() },

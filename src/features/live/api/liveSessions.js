@@ -1,6 +1,7 @@
 import { getScoreFields, livePaths } from '@rebond/functions/domain/live/session';
 import { liveSessionsByHostsQuery } from '@rebond/functions/domain/queries/live';
 import { serverTimestamp } from 'firebase/firestore';
+import { serverTimestamp as liteServerTimestamp } from 'firebase/firestore/lite';
 import { callCommand } from '../../../api/callCommand';
 import {
   deleteDocument,
@@ -9,6 +10,7 @@ import {
   watchDocument,
   watchDocuments,
 } from '../../../api/firestore';
+import { commitUpdate } from '../../../api/firestoreLite';
 
 export function watchSession(firebase, matchId) {
   return watchDocument(firebase, livePaths.session(matchId));
@@ -33,12 +35,13 @@ export function recountViewers(firebase, matchId) {
 /** Sends the whole point log, so one write covers every point that was tapped offline. */
 export function saveBroadcast(firebase, broadcast) {
   const { matchId, broadcastId, revision, pointLog, status } = broadcast;
-  return updateDocument(firebase, livePaths.session(matchId), {
+  const ending = { state: 'ended', endReason: 'host', endedAt: liteServerTimestamp() };
+  return commitUpdate(firebase, livePaths.session(matchId), {
     broadcastId,
     revision,
     pointLog,
     ...getScoreFields(broadcast),
-    ...(status === 'ending' && { state: 'ended', endReason: 'host', endedAt: serverTimestamp() }),
+    ...(status === 'ending' && ending),
   });
 }
 

@@ -6,7 +6,8 @@ import {
 import { canHostMatch } from '@rebond/functions/domain/live/session';
 import { useEffect } from 'react';
 import { useAccount } from '../../../api/AccountProvider';
-import { getErrorReason, isTransientError } from '../../../api/errors';
+import { getErrorReason } from '../../../api/errors';
+import { sendUntilAnswered } from '../../../api/sendUntilAnswered';
 import { useIsOnline } from '../../../api/useIsOnline';
 import { useServices } from '../../../services/ServicesProvider';
 import { useCurrentTime } from '../../../utils/useCurrentTime';
@@ -16,20 +17,15 @@ import { useBroadcasts } from './useBroadcasts';
 
 const removeBroadcast = () => null;
 
-/** A write that fails in transit needs no retry: the next one holds the whole log. */
-async function sendBroadcast({ firebase, updateBroadcast }, broadcast) {
-  const isEnding = broadcast.status === 'ending';
-  try {
-    await saveBroadcast(firebase, broadcast);
-    if (isEnding) {
-      await updateBroadcast(broadcast.broadcastId, removeBroadcast);
-    }
-  } catch (error) {
-    if (getErrorReason(error) === 'forbidden') {
-      await updateBroadcast(broadcast.broadcastId, isEnding ? removeBroadcast : interruptBroadcast);
-    } else if (!isTransientError(error)) {
-      throw error;
-    }
+/** `error` is null when the server accepted `broadcast`. */
+async function applyAnswer(updateBroadcast, broadcast, error) {
+  if (error && getErrorReason(error) !== 'forbidden') {
+    throw error;
+  }
+  if (broadcast.status === 'ending') {
+    await updateBroadcast(broadcast.broadcastId, removeBroadcast);
+  } else if (error) {
+    await updateBroadcast(broadcast.broadcastId, interruptBroadcast);
   }
 }
 
@@ -45,15 +41,25 @@ export function useBroadcastSync(broadcast) {
 
   // A listener runs before the screen renders the point, so viewers do not wait for that render.
   useEffect(() => {
-    if (isOnline) {
-      return watchBroadcast(broadcastId, (nextBroadcast) => {
-        if (nextBroadcast && nextBroadcast.status !== 'interrupted') {
-          sendBroadcast({ firebase, updateBroadcast }, nextBroadcast).catch(
-            crashReporter.reportError,
-          );
-        }
-      });
+    if (!isOnline) {
+      return;
     }
+    let stopSending = null;
+    const stopWatching = watchBroadcast(broadcastId, (nextBroadcast) => {
+      // Each write holds the whole log. The previous one is outdated, and the rules may refuse it.
+      stopSending?.();
+      if (nextBroadcast && nextBroadcast.status !== 'interrupted') {
+        stopSending = sendUntilAnswered(
+          () => saveBroadcast(firebase, nextBroadcast),
+          (error) =>
+            applyAnswer(updateBroadcast, nextBroadcast, error).catch(crashReporter.reportError),
+        );
+      }
+    });
+    return () => {
+      stopWatching();
+      stopSending?.();
+    };
   }, [broadcastId, crashReporter, firebase, isOnline, updateBroadcast, watchBroadcast]);
 
   const isMatchOver = match !== undefined && !canHostMatch(match, userId);
