@@ -87,6 +87,8 @@ describe('the score', () => {
     ['too many games', { scoreA: 8 }],
     ['a fourth set', { setScores: [...WINNING_SETS, ...WINNING_SETS] }],
     ['a set with text', { setScores: [{ a: 6, b: 3, note: 'text' }] }],
+    ['a set with an older revision', { setScores: [{ a: 6, b: 3 }], revision: 4 }],
+    ['an end with other characters in the log', { ...END, pointLog: 'ABC' }],
     ['another host', { hostId: 'other' }],
     ['an unknown field', { viewerCount: 99 }],
     ['an end at the time of the phone', { ...END, endedAt: new Date(1) }],
