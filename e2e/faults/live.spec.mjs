@@ -1,6 +1,6 @@
 import { livePaths } from '../../functions/domain/live/session.js';
 import { readDocument } from '../../functions/testing/emulator.js';
-import { createLiveMatch, startBroadcast, tapPoints } from '../live/liveMatch.mjs';
+import { createLiveMatch, openBroadcaster, startBroadcast, tapPoints } from '../live/liveMatch.mjs';
 import { expect, test } from '../support/fixtures.mjs';
 import { pressAndLoseResponse, restartOnline } from './loseResponses.mjs';
 
@@ -10,10 +10,9 @@ const isCommit = (request) => COMMIT_URL.test(request.url());
 const pollSession = (match) => expect.poll(() => readDocument(livePaths.session(match.id)));
 
 /** Resolves once the server has a first point, so that no write of the score is pending. */
-async function openBroadcaster(openApp) {
+async function broadcastFirstPoint(openApp) {
   const { host, match } = await createLiveMatch();
-  const app = await openApp(host, { path: `/live/${match.id}/broadcast` });
-  await startBroadcast(app);
+  const app = await openBroadcaster(openApp, host, match);
   await tapPoints(app, 'A');
   await pollSession(match).toMatchObject({ pointLog: 'A' });
   return { app, match };
@@ -31,7 +30,7 @@ test('a host goes live again after a start without a response', async ({ openApp
 });
 
 test('a point whose request fails arrives without another tap', async ({ openApp }) => {
-  const { app, match } = await openBroadcaster(openApp);
+  const { app, match } = await broadcastFirstPoint(openApp);
   await app.page.route(COMMIT_URL, (route) => route.abort());
   await Promise.all([app.page.waitForEvent('requestfailed', isCommit), tapPoints(app, 'B')]);
 
@@ -41,7 +40,7 @@ test('a point whose request fails arrives without another tap', async ({ openApp
 });
 
 test('a point that arrives after the next one does not stop the broadcast', async ({ openApp }) => {
-  const { app, match } = await openBroadcaster(openApp);
+  const { app, match } = await broadcastFirstPoint(openApp);
   const delayedRoutes = [];
   await app.page.route(COMMIT_URL, (route) =>
     route.request().postData().includes('"AB"') ? delayedRoutes.push(route) : route.continue(),
@@ -58,7 +57,7 @@ test('a point that arrives after the next one does not stop the broadcast', asyn
 });
 
 test('a restart sends the points whose requests failed', async ({ openApp }) => {
-  const { app, match } = await openBroadcaster(openApp);
+  const { app, match } = await broadcastFirstPoint(openApp);
   await app.page.route(COMMIT_URL, (route) => route.abort());
   await tapPoints(app, 'B');
   await app.waitForStoredText('"pointLog":"AB"');

@@ -4,15 +4,15 @@ import { buildGames } from '../../functions/testing/buildLiveSession.js';
 import { readDocument, sharedContext, writeDocument } from '../../functions/testing/emulator.js';
 import { createLiveSession } from '../../functions/testing/liveSessions.js';
 import { expect, test } from '../support/fixtures.mjs';
-import { createLiveMatch, getScoreRow, startBroadcast, tapPoints } from './liveMatch.mjs';
+import {
+  createLiveMatch,
+  getScoreRow,
+  openBroadcaster,
+  startBroadcast,
+  tapPoints,
+} from './liveMatch.mjs';
 
 const readSession = (match) => readDocument(livePaths.session(match.id));
-
-async function openBroadcaster(openApp, host, match, actionKey) {
-  const app = await openApp(host, { path: `/live/${match.id}/broadcast` });
-  await startBroadcast(app, actionKey);
-  return app;
-}
 
 test("the host goes live and taps +point, and the viewer's score updates", async ({ openApp }) => {
   const { host, viewer, match } = await createLiveMatch();

@@ -29,6 +29,12 @@ export async function startBroadcast(app, actionKey = 'live.setup.start') {
   await expect(app.getButton(app.t('live.end.action'))).toBeVisible();
 }
 
+export async function openBroadcaster(openApp, host, match, actionKey) {
+  const app = await openApp(host, { path: `/live/${match.id}/broadcast` });
+  await startBroadcast(app, actionKey);
+  return app;
+}
+
 export async function tapPoints(app, pointLog) {
   for (const team of pointLog) {
     await getPointKey(app, team).click();
