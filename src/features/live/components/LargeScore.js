@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge, Column, Row, Text } from '../../../components';
 import { createStyles, radii, spacing } from '../../../theme';
+import { getPointLabel } from '../getPointLabel';
 import { useLiveScore } from '../hooks/useLiveScore';
 import { useStageLayout } from '../hooks/useStageLayout';
 import { StageMessage } from './StageMessage';
@@ -12,7 +13,7 @@ function Points({ team, style }) {
   const points = useLiveScore().points[team.toLowerCase()];
   return (
     <Text variant="display" align="center" allowFontScaling={false} style={style}>
-      {points === 'AD' ? t('live.score.advantage') : points}
+      {getPointLabel(t, points)}
     </Text>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, Row, Text } from '../../../components';
 import { createStyles, radii, spacing } from '../../../theme';
+import { getPointLabel } from '../getPointLabel';
 
 const TeamRow = memo(function TeamRowContent({
   team,
@@ -17,7 +18,7 @@ const TeamRow = memo(function TeamRowContent({
   const { t } = useTranslation();
   const styles = useStyles();
   const side = team.toLowerCase();
-  const pointLabel = points === 'AD' ? t('live.score.advantage') : points;
+  const pointLabel = getPointLabel(t, points);
   const labelParts = [
     teamName,
     isServing && t('live.score.serving'),
