@@ -58,6 +58,24 @@ test('the large score keeps its position when cards and a badge appear', async (
   expect(await getPosition()).toBe(initialPosition);
 });
 
+test("the host's viewer count stays in the header row on a narrow screen", async ({ openApp }) => {
+  const { host, match } = await createLiveMatch();
+  const app = await openApp(host, {
+    path: `/live/${match.id}/broadcast`,
+    language: 'fr',
+    viewport: { width: 320, height: 568 },
+  });
+  const getCenterY = async (locator) => {
+    const { y, height } = await locator.boundingBox();
+    return y + height / 2;
+  };
+
+  await startBroadcast(app);
+
+  const cameraButtonY = await getCenterY(app.getButton(app.t('live.camera.flip')));
+  expect(await getCenterY(app.getByRole('img', '0 spectateur'))).toBeCloseTo(cameraButtonY, 0);
+});
+
 test('points tapped offline outlast a restart and reopen the timed-out session', async ({
   openApp,
 }) => {

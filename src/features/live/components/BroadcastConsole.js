@@ -8,6 +8,7 @@ import { useHeartbeat } from '../hooks/useHeartbeat';
 import { useKeepAwake } from '../hooks/useKeepAwake';
 import { useLiveStream } from '../hooks/useLiveStream';
 import { useScoreControls } from '../hooks/useScoreControls';
+import { useStageLayout } from '../hooks/useStageLayout';
 import { useTeamNames } from '../hooks/useTeamNames';
 import { CameraButton } from './CameraButton';
 import { LargeScore } from './LargeScore';
@@ -32,6 +33,7 @@ export const BroadcastConsole = memo(function BroadcastConsoleContent({
   const { t } = useTranslation();
   const styles = useStyles();
   const isOnline = useIsOnline();
+  const { isNarrow } = useStageLayout();
   const teamNames = useTeamNames({ teamA, teamB });
   const { scorePoint, undoLastPoint, confirmEnd } = useScoreControls(broadcastId);
   const { VideoView, isReconnecting } = useLiveStream('publish', channelName, camera.hasVideo);
@@ -43,7 +45,7 @@ export const BroadcastConsole = memo(function BroadcastConsoleContent({
       video={VideoView && <VideoView style={StyleSheet.absoluteFill} facing={camera.facing} />}
       header={
         <>
-          <LiveStatus matchId={matchId} startedAt={startedAt} />
+          <LiveStatus matchId={matchId} startedAt={startedAt} isTimeOnly={isNarrow} />
           <CameraButton camera={camera} />
           <Button size="small" variant="danger" label={t('live.end.action')} onPress={confirmEnd} />
         </>

@@ -17,14 +17,19 @@ function formatElapsedTime(durationMs) {
     : `${Math.floor(minuteCount / 60)}:${pad(minuteCount)}:${pad(secondCount)}`;
 }
 
-function ElapsedTimeBadge({ startedAt }) {
+function ElapsedTimeBadge({ startedAt, isTimeOnly }) {
   const { t } = useTranslation();
   const elapsedTime = formatElapsedTime(useCurrentTime(SECOND_MS) - startedAt);
-  return <Badge tone="live" label={`${t('live.badge')} ${elapsedTime}`} />;
+  return (
+    <Badge tone="live" label={isTimeOnly ? elapsedTime : `${t('live.badge')} ${elapsedTime}`} />
+  );
 }
 
-/** The elapsed time and the viewer count. A viewer sets `minViewerCount` to count themselves. */
-export function LiveStatus({ matchId, startedAt, minViewerCount = 0 }) {
+/**
+ * The elapsed time and the viewer count. A viewer sets `minViewerCount` to count themselves.
+ * `isTimeOnly` omits the word "LIVE", for a narrow row.
+ */
+export function LiveStatus({ matchId, startedAt, minViewerCount = 0, isTimeOnly }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormat();
   const { data: counter } = useCounterQuery(matchId);
@@ -32,7 +37,7 @@ export function LiveStatus({ matchId, startedAt, minViewerCount = 0 }) {
 
   return (
     <Row wrap gap={spacing.xs} style={styles.status}>
-      <ElapsedTimeBadge startedAt={startedAt} />
+      <ElapsedTimeBadge startedAt={startedAt} isTimeOnly={isTimeOnly} />
       <View accessible role="img" aria-label={t('live.viewerCount', { count: viewerCount })}>
         <Badge tone="onMedia" icon="eye" label={formatNumber(viewerCount)} />
       </View>
